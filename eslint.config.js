@@ -5,7 +5,16 @@ import typescriptEslint from 'typescript-eslint';
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
 // A layer may import only the layers that follow it.
-const MOBILE_LAYERS = ['app', 'components', 'hooks', 'contexts', 'stores', 'services', 'lib', 'i18n'];
+const MOBILE_LAYERS = [
+  'app',
+  'components',
+  'hooks',
+  'contexts',
+  'stores',
+  'services',
+  'lib',
+  'i18n',
+];
 
 const layerZones = MOBILE_LAYERS.slice(1).map((layer, index) => ({
   target: `mobile/${layer}`,

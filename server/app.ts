@@ -1,0 +1,66 @@
+import rateLimit from '@fastify/rate-limit';
+import { API_PREFIX } from '@shanko/domain';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+
+import { SESSION_DECORATOR } from './auth/guards';
+import { sessionRoutes } from './auth/session-routes';
+import type { ServerContext } from './context';
+import { RateLimitError } from './http/api-error';
+import { handleError, handleUnknownRoute } from './http/error-handler';
+import { healthRoutes } from './http/health-routes';
+import { createLoggerOptions, type LoggerOptions } from './http/logging';
+import { registerOpenApi } from './http/openapi';
+import { registerTransport, type CorsOrigins } from './http/transport';
+import { compileValidator } from './http/validation';
+
+const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
+// Loose, because a mobile carrier puts many phones behind one address.
+const DEFAULT_AUTH_REQUESTS_PER_MINUTE = 300;
+const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
+
+export interface ServerOptions extends ServerContext {
+  /** Browser origins that may call the API. None by default. */
+  corsOrigins?: CorsOrigins;
+  /** The proxies whose `X-Forwarded-For` is trusted. None by default. */
+  trustProxy?: FastifyServerOptions['trustProxy'];
+  /** Nothing is logged by default. */
+  logger?: LoggerOptions;
+  /** The limit for one client address on each `/auth` route. */
+  authRequestsPerMinute?: number;
+  /** The number of rows in one page of a pull or of outcomes. */
+  pageSize?: number;
+}
+
+/** The caller migrates `options.database` first and destroys it after closing the server. */
+export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
+  const server = Fastify({
+    logger: createLoggerOptions(options.logger),
+    trustProxy: options.trustProxy,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+    // Fastify's own reply while closing lacks the API's error body.
+    return503OnClosing: false,
+  });
+  server.setValidatorCompiler(compileValidator);
+  // Response schemas type and document the routes. Parsing each reply again would only cost time.
+  server.setSerializerCompiler(() => JSON.stringify);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(handleUnknownRoute);
+  server.decorateRequest(SESSION_DECORATOR, null);
+
+  await registerTransport(server, options.corsOrigins ?? []);
+  await registerOpenApi(server);
+
+  const routeOptions = { ...options, prefix: API_PREFIX };
+  await server.register(healthRoutes, options);
+  await server.register(async (authScope) => {
+    await authScope.register(rateLimit, {
+      max: options.authRequestsPerMinute ?? DEFAULT_AUTH_REQUESTS_PER_MINUTE,
+      timeWindow: '1 minute',
+      errorResponseBuilder: (_request, { ttl }) => new RateLimitError(ttl),
+    });
+    await authScope.register(sessionRoutes, routeOptions);
+  });
+  return server;
+}

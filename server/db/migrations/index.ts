@@ -1,0 +1,14 @@
+import type { Migration } from 'kysely';
+
+import { clinicsMigration } from './001-clinics';
+import { recordsMigration } from './002-records';
+import { syncMigration } from './003-sync';
+import { accessMigration } from './004-access';
+
+/** Migrations run in the order of their names. Never edit or rename a released one. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '001-clinics': clinicsMigration,
+  '002-records': recordsMigration,
+  '003-sync': syncMigration,
+  '004-access': accessMigration,
+};

@@ -1,0 +1,91 @@
+import type { SignInRequest } from '@shanko/domain';
+import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
+
+import { subscribeToForeground } from '../lib/platform/foreground';
+import { subscribeToNetwork } from '../lib/platform/network';
+import { getServerUrl } from '../lib/platform/server-url';
+import type { Clock } from '../services/clock';
+import type { Dependencies } from '../services/dependencies';
+import {
+  createSignedOutState,
+  isSessionExpired,
+  loadAuthState,
+  signIn,
+  signOut,
+  type AuthState,
+  type SignOutReason,
+} from '../services/session';
+import { useSyncStore } from '../stores/sync-store';
+import { refreshTimeStore, useTimeStore } from '../stores/time-store';
+import { createDeviceDependencies } from './device-dependencies';
+
+const TIME_REFRESH_INTERVAL_MS = 30_000;
+
+export interface Startup {
+  dependencies: Dependencies;
+  authState: AuthState;
+}
+
+interface SessionContextValue extends AuthState {
+  dependencies: Dependencies;
+  /** Also renews the current session. */
+  signIn(credentials: SignInRequest): Promise<void>;
+  signOut(reason: SignOutReason): Promise<void>;
+}
+
+const SessionContext = createContext<SessionContextValue | null>(null);
+
+export async function loadStartup(): Promise<Startup> {
+  const dependencies = await createDeviceDependencies();
+  refreshTimeStore(dependencies.clock);
+  return { dependencies, authState: await loadAuthState(dependencies.storage) };
+}
+
+function useDeviceSubscriptions(clock: Clock): void {
+  useEffect(() => {
+    const timer = setInterval(() => refreshTimeStore(clock), TIME_REFRESH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [clock]);
+  useEffect(() => subscribeToForeground(() => refreshTimeStore(clock)), [clock]);
+  useEffect(
+    () => subscribeToNetwork(getServerUrl(), (isOnline) => useSyncStore.setState({ isOnline })),
+    [],
+  );
+}
+
+interface SessionProviderProps {
+  startup: Startup;
+  children: ReactNode;
+}
+
+export function SessionProvider({ startup, children }: SessionProviderProps): ReactNode {
+  const { dependencies } = startup;
+  const [storedState, setStoredState] = useState(startup.authState);
+  const { session } = storedState;
+  const isExpired = useTimeStore(({ now }) => session !== null && isSessionExpired(session, now));
+  useDeviceSubscriptions(dependencies.clock);
+
+  const value = useMemo<SessionContextValue>(
+    () => ({
+      ...(session && isExpired ? createSignedOutState(session, 'expired') : storedState),
+      dependencies,
+      async signIn(credentials) {
+        const signedInState = await signIn(dependencies, credentials);
+        refreshTimeStore(dependencies.clock);
+        setStoredState(signedInState);
+      },
+      async signOut(reason) {
+        if (session) setStoredState(await signOut(dependencies, session, reason));
+      },
+    }),
+    [dependencies, isExpired, session, storedState],
+  );
+
+  return <SessionContext value={value}>{children}</SessionContext>;
+}
+
+export function useSession(): SessionContextValue {
+  const value = use(SessionContext);
+  if (!value) throw new Error('useSession was called outside SessionProvider.');
+  return value;
+}

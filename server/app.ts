@@ -3,6 +3,7 @@ import { API_PREFIX } from '@shanko/domain';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 
 import { SESSION_DECORATOR } from './auth/guards';
+import { passwordRoutes } from './auth/password-routes';
 import { sessionRoutes } from './auth/session-routes';
 import type { ServerContext } from './context';
 import { RateLimitError } from './http/api-error';
@@ -12,13 +13,15 @@ import { createLoggerOptions, type LoggerOptions } from './http/logging';
 import { registerOpenApi } from './http/openapi';
 import { registerTransport, type CorsOrigins } from './http/transport';
 import { compileValidator } from './http/validation';
+import { icd11Routes } from './icd11/icd11-routes';
+import type { Senders } from './messaging/senders';
 
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
 // Loose, because a mobile carrier puts many phones behind one address.
 const DEFAULT_AUTH_REQUESTS_PER_MINUTE = 300;
 const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
 
-export interface ServerOptions extends ServerContext {
+export interface ServerOptions extends ServerContext, Senders {
   /** Browser origins that may call the API. None by default. */
   corsOrigins?: CorsOrigins;
   /** The proxies whose `X-Forwarded-For` is trusted. None by default. */
@@ -61,6 +64,8 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
       errorResponseBuilder: (_request, { ttl }) => new RateLimitError(ttl),
     });
     await authScope.register(sessionRoutes, routeOptions);
+    await authScope.register(passwordRoutes, routeOptions);
   });
+  await server.register(icd11Routes, routeOptions);
   return server;
 }

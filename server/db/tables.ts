@@ -17,6 +17,8 @@ import type {
 } from '@shanko/domain';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
+import type { DiagnosisTable, DiagnosisWordTable } from '../icd11/tables';
+
 type WithDefaults<Row, Column extends keyof Row> = Omit<Row, Column> & {
   [Name in Column]: Generated<Row[Name]>;
 };
@@ -77,5 +79,8 @@ export interface Tables {
   sessionTokens: SessionTokenTable;
   intakeKeys: { name: string; keyHash: string; createdAt: Generated<Timestamp> };
   attemptCounters: { keyHash: string; attemptCount: number; expiresAt: Timestamp };
+  passwordCodes: { keyHash: string; codeHash: string; attemptCount: number; expiresAt: Timestamp };
+  diagnoses: DiagnosisTable;
+  diagnosisWords: DiagnosisWordTable;
   sampleMarker: { isSample: boolean };
 }

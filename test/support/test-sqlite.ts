@@ -1,0 +1,25 @@
+import sqlite, { type Database } from 'node-sqlite3-wasm';
+
+import type { SqliteConnection } from '../../mobile/lib/database/sqlite-driver';
+
+export type SqliteFile = Database;
+
+/** A real SQLite database in memory. Like a file, it outlives the connections to it. */
+export function createSqliteFile(): SqliteFile {
+  return new sqlite.Database(':memory:');
+}
+
+/** `beforeStatement` can throw to fail a statement without running it. */
+export function connectSqlite(
+  file: SqliteFile = createSqliteFile(),
+  beforeStatement: () => void = () => {},
+): SqliteConnection {
+  return {
+    async getAllAsync<Row>(statement: string, parameters: (string | number | null)[]) {
+      beforeStatement();
+      return file.all(statement, parameters) as Row[];
+    },
+    isInTransactionAsync: async () => file.inTransaction,
+    closeAsync: async () => file.close(),
+  };
+}

@@ -46,8 +46,6 @@ export async function replaceDiagnoses(
   classification: Diagnosis[],
 ): Promise<void> {
   const diagnoses = await addCommonDiagnoses(classification);
-  // This mode excludes another import and lets searches through.
-  await sql`lock table diagnoses in exclusive mode`.execute(transaction);
   await transaction.deleteFrom('diagnoses').execute();
   await transaction.deleteFrom('diagnosisWords').execute();
   for (const batch of splitIntoBatches(diagnoses.map(toDiagnosisRow))) {

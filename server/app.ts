@@ -2,6 +2,7 @@ import rateLimit from '@fastify/rate-limit';
 import { API_PREFIX } from '@shanko/domain';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 
+import { scheduleExpiryCleanup } from './auth/expiry-cleanup';
 import { SESSION_DECORATOR } from './auth/guards';
 import { passwordRoutes } from './auth/password-routes';
 import { sessionRoutes } from './auth/session-routes';
@@ -13,12 +14,17 @@ import { createLoggerOptions, type LoggerOptions } from './http/logging';
 import { registerOpenApi } from './http/openapi';
 import { registerTransport, type CorsOrigins } from './http/transport';
 import { compileValidator } from './http/validation';
+import { intakeRoutes } from './intake/intake-routes';
+import { registerRealtime } from './realtime/realtime';
+import { syncRoutes } from './sync/sync-routes';
 import { icd11Routes } from './icd11/icd11-routes';
 import type { Senders } from './messaging/senders';
 
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
 // Loose, because a mobile carrier puts many phones behind one address.
 const DEFAULT_AUTH_REQUESTS_PER_MINUTE = 300;
+// About 50 kB compressed, which a 2G link delivers in a few seconds.
+const DEFAULT_PAGE_SIZE = 800;
 const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
 
 export interface ServerOptions extends ServerContext, Senders {
@@ -55,7 +61,8 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   await registerTransport(server, options.corsOrigins ?? []);
   await registerOpenApi(server);
 
-  const routeOptions = { ...options, prefix: API_PREFIX };
+  const pageSize = options.pageSize ?? DEFAULT_PAGE_SIZE;
+  const routeOptions = { ...options, pageSize, prefix: API_PREFIX };
   await server.register(healthRoutes, options);
   await server.register(async (authScope) => {
     await authScope.register(rateLimit, {
@@ -67,5 +74,10 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     await authScope.register(passwordRoutes, routeOptions);
   });
   await server.register(icd11Routes, routeOptions);
+  await server.register(syncRoutes, routeOptions);
+  await server.register(intakeRoutes, routeOptions);
+
+  registerRealtime(server, options);
+  scheduleExpiryCleanup(server, options);
   return server;
 }

@@ -11,3 +11,7 @@ export interface ServerContext {
   database: Database;
   clock: Clock;
 }
+
+export interface PagingContext extends ServerContext {
+  pageSize: number;
+}

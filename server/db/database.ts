@@ -6,6 +6,7 @@ import Cursor from 'pg-cursor';
 import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 30_000;
 
 /** A database or one of its transactions. */
 export type Queryable = Kysely<Tables>;
@@ -54,6 +55,7 @@ export function connectDatabase(databaseUrl: string): Database {
     connectionString: addDefaultUser(databaseUrl),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: createTypeParsers(),
   });
   // An unhandled error event would end the process. The pool replaces a dropped connection, and

@@ -6,3 +6,5 @@ export type Condition = Expression<SqlBool>;
 export function isAnyOf(column: string, values: readonly string[]): Condition {
   return sql`${sql.ref(column)} = any(${values})`;
 }
+
+export const EVERY_ROW: Condition = sql.lit(true);

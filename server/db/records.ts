@@ -18,7 +18,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { z } from 'zod';
 
 import type { Queryable } from './database';
-import type { Condition } from './expressions';
+import { EVERY_ROW, isAnyOf, type Condition } from './expressions';
 
 const UPSERT_BATCH_SIZE = 5000;
 
@@ -47,7 +47,7 @@ export async function selectRecords<Table extends ClinicTable>(
   database: Queryable,
   table: Table,
   clinicId: string,
-  condition: Condition = sql.lit(true),
+  condition: Condition = EVERY_ROW,
 ): Promise<Entity<Table>[]> {
   const { rows } = await sql<Entity<Table>>`
     select ${joinEntityColumns(table)} from ${sql.table(table)}
@@ -55,6 +55,15 @@ export async function selectRecords<Table extends ClinicTable>(
     order by stamp, ordinal
   `.execute(database);
   return rows;
+}
+
+export async function selectRecordsById<Table extends ClinicTable>(
+  database: Queryable,
+  table: Table,
+  clinicId: string,
+  ids: string[],
+): Promise<Entity<Table>[]> {
+  return ids.length > 0 ? selectRecords(database, table, clinicId, isAnyOf('id', ids)) : [];
 }
 
 export function selectClinic(database: Queryable, clinicId: string): Promise<Clinic> {

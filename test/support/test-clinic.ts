@@ -30,6 +30,8 @@ export interface TestClinicOptions {
   mhvs?: Partial<Mhv>[];
   /** Rates are shared by every clinic in the database. */
   rates?: IncentiveRate[];
+  /** When the token was issued. Set it when the server has a clock of its own. */
+  signedInAt?: Date;
 }
 
 const DEFAULT_MHVS: Partial<Mhv>[] = [
@@ -41,6 +43,7 @@ const DEFAULT_MHVS: Partial<Mhv>[] = [
 export async function insertTestProvider(
   database: Database,
   overrides: Partial<Provider> & Pick<Provider, 'clinicId'>,
+  signedInAt = new Date(),
 ): Promise<TestAccount> {
   const id = `provider-${randomUUID()}`;
   const phone = `+88017${randomInt(10_000_000, 100_000_000)}`;
@@ -51,7 +54,7 @@ export async function insertTestProvider(
     .insertInto('providers')
     .values({ ...provider, passwordHash })
     .execute();
-  return { provider, password, token: await createToken(database, provider, new Date()) };
+  return { provider, password, token: await createToken(database, provider, signedInAt) };
 }
 
 /** Inserts a clinic with a generated id, so that many tests can share one database. */
@@ -72,7 +75,11 @@ export async function insertTestClinic(
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
-  const account = await insertTestProvider(database, { ...options.provider, clinicId: clinic.id });
+  const account = await insertTestProvider(
+    database,
+    { ...options.provider, clinicId: clinic.id },
+    options.signedInAt,
+  );
   const key = await createKey(database, clinic.id);
   if (key === null) throw new Error(`An intake key named ${clinic.id} already exists.`);
   return { ...account, clinic, mhvs, key };

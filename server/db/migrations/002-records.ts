@@ -21,6 +21,16 @@ export const recordsMigration = createSqlMigration(`
     foreign key (clinic_id, patient_id) references patients
   );
 
+  -- For a patient who did not arrive by intake, the first age counts as the reported one.
+  create function keep_reported_age() returns trigger language plpgsql as $$
+  begin
+    insert into reported_ages values (old.clinic_id, old.id, old.age_years) on conflict do nothing;
+    return null;
+  end $$;
+
+  create trigger keep_reported_age after update on patients
+    for each row when (old.age_years <> new.age_years) execute function keep_reported_age();
+
   create table referrals (
     clinic_id record_id not null,
     id record_id not null,

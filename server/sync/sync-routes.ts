@@ -1,0 +1,52 @@
+import {
+  pullQuerySchema,
+  pullResponseSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+} from '@shanko/domain';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+
+import { getSession, readBearer, requireToken, TOKEN_SECURITY } from '../auth/guards';
+import type { PagingContext } from '../context';
+import { describeResponses } from '../http/openapi';
+import { pullRecords } from './pull';
+import { pushChanges } from './push';
+
+// Fits a full batch of the largest valid changes, so that no outbox is ever too large to send.
+const PUSH_BODY_LIMIT_BYTES = 24 * 1024 * 1024;
+
+function serializeWithoutNulls(body: unknown): string {
+  return JSON.stringify(body, (_key, value: unknown) => value ?? undefined);
+}
+
+export const syncRoutes: FastifyPluginAsyncZod<PagingContext> = async (server, context) => {
+  server.get(
+    '/sync/pull',
+    {
+      serializerCompiler: () => serializeWithoutNulls,
+      schema: {
+        summary: "Read the next page of the clinic's records",
+        security: TOKEN_SECURITY,
+        querystring: pullQuerySchema,
+        response: describeResponses(pullResponseSchema),
+      },
+    },
+    // No guard: pullRecords authenticates in the query that reads the clinic's clock.
+    (request) => pullRecords(context, readBearer(request), request.query),
+  );
+
+  server.post(
+    '/sync/push',
+    {
+      onRequest: requireToken(context),
+      bodyLimit: PUSH_BODY_LIMIT_BYTES,
+      schema: {
+        summary: 'Apply changes in order',
+        security: TOKEN_SECURITY,
+        body: pushRequestSchema,
+        response: describeResponses(pushResponseSchema),
+      },
+    },
+    (request) => pushChanges(context, getSession(request), request.body),
+  );
+};

@@ -1,0 +1,109 @@
+import { io } from 'socket.io-client';
+import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
+
+import type { Database } from '../../server/db/database';
+import { selectRecords, type ClinicTable } from '../../server/db/records';
+import { createApiClient } from './api-client';
+import { buildRecords } from './record-factories';
+import { insertTestClinic, insertTestRecords, type TestClinicOptions } from './test-clinic';
+import { createTestDatabase, type TestDatabase } from './test-database';
+import { startTestServer, type TestServer, type TestServerOptions } from './test-server';
+
+type TestRecords = Parameters<typeof insertTestRecords>[2];
+
+/** The server's time at the start of each test: one hour after the factories' `ACTED_AT`. */
+export const SERVER_TIME = '2027-01-10T06:00:00.000Z';
+/** For `expect.poll`, whose default timeout is too short for a busy machine. */
+export const POLL_OPTIONS = { timeout: 20_000, interval: 20 };
+
+/** Gives a vitest file one database and one server, whose clock stands still until it is set. */
+export function setUpServerFixture(options: TestServerOptions = {}) {
+  let testDatabase: TestDatabase;
+  let testServer: TestServer;
+  let now = new Date(SERVER_TIME);
+  const clock = { now: () => now };
+
+  beforeAll(async () => {
+    testDatabase = await createTestDatabase();
+    testServer = await startTestServer(testDatabase.database, { clock, ...options });
+  });
+  beforeEach(() => {
+    now = new Date(SERVER_TIME);
+  });
+  afterAll(async () => {
+    await testServer?.close();
+    await testDatabase?.drop();
+  });
+
+  return {
+    clock,
+    get testDatabase(): TestDatabase {
+      return testDatabase;
+    },
+    get database(): Database {
+      return testDatabase.database;
+    },
+    get testServer(): TestServer {
+      return testServer;
+    },
+
+    advanceClock(durationMs: number) {
+      now = new Date(now.getTime() + durationMs);
+    },
+
+    createClient: (bearer?: string) => createApiClient(testServer.apiUrl, bearer),
+
+    /** Starts another server on the same database, for the current test only. */
+    async startServer(serverOptions: TestServerOptions = {}) {
+      const server = await startTestServer(testDatabase.database, { clock, ...serverOptions });
+      onTestFinished(server.close);
+      return server;
+    },
+
+    /** By default the clinic has one patient, one pending referral and one pending meeting. */
+    async createClinic(records: TestRecords = buildRecords(), clinicOptions?: TestClinicOptions) {
+      const { database } = testDatabase;
+      const testClinic = await insertTestClinic(database, { signedInAt: now, ...clinicOptions });
+      const clinicId = testClinic.clinic.id;
+      await insertTestRecords(database, clinicId, records);
+      const mhvSystem = createApiClient(testServer.apiUrl, testClinic.key);
+      return {
+        ...testClinic,
+        clinicId,
+        phone: createApiClient(testServer.apiUrl, testClinic.token),
+        sendIntake: (body: object) => mhvSystem.post('/intake', addClinicId(body, clinicId)),
+        getOutcomes: (since?: string) => mhvSystem.get('/intake/outcomes', { clinicId, since }),
+        insertRecords: (added: TestRecords) => insertTestRecords(database, clinicId, added),
+        selectRows: <Table extends ClinicTable>(table: Table) =>
+          selectRecords(database, table, clinicId),
+        updateProvider: (values: object) =>
+          database
+            .updateTable('providers')
+            .set(values)
+            .where('id', '=', testClinic.provider.id)
+            .execute(),
+      };
+    },
+  };
+}
+
+/** Turns lists of factory records into an intake body for `clinicId`. */
+export function addClinicId(lists: object, clinicId: string): object {
+  const entries = Object.entries(lists).map(([collection, records]) => [
+    collection,
+    records.map((record: object) => ({ ...record, clinicId })),
+  ]);
+  return { clinicId, ...Object.fromEntries(entries) };
+}
+
+/** Connects as the phone does, for the current test only. `events` collects what it receives. */
+export async function connectSocket(url: string, token: unknown) {
+  const socket = io(url, { auth: { token }, transports: ['websocket'], forceNew: true });
+  onTestFinished(() => void socket.close());
+  const events: unknown[] = [];
+  socket.onAny((...nameAndData) => events.push(...nameAndData));
+  await new Promise<void>((resolve, reject) => {
+    socket.once('connect', resolve).once('connect_error', reject);
+  });
+  return { socket, events };
+}

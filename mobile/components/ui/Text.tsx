@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { getContentColor, type ContentTone } from './tones';
+
+const VARIANTS = {
+  display: { sizeClass: 'text-display', bold: true },
+  headline: { sizeClass: 'text-headline', bold: true },
+  title: { sizeClass: 'text-title', bold: true },
+  heading: { sizeClass: 'text-heading', bold: true },
+  body: { sizeClass: 'text-body', bold: false },
+  label: { sizeClass: 'text-label', bold: true },
+  caption: { sizeClass: 'text-caption', bold: false },
+  small: { sizeClass: 'text-small', bold: false },
+};
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: ContentTone;
+  bold?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'default',
+  bold = VARIANTS[variant].bold,
+  className = '',
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const fontClass = bold ? 'font-bold' : 'font-regular';
+  return (
+    <NativeText
+      className={`${VARIANTS[variant].sizeClass} ${fontClass} ${className}`}
+      style={[{ color: getContentColor(tone) }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { colors, toneColors, type Tone } from '../../lib/theme/tokens';
+
+/** The colour of text or an icon. `inverse` is for solid fills. */
+export type ContentTone = Tone | 'default' | 'inverse';
+
+export function getContentColor(tone: ContentTone): string {
+  if (tone === 'default') return colors.foreground;
+  if (tone === 'inverse') return colors.white;
+  return toneColors[tone].solid;
+}
+
+export const TINT_CLASSES: Record<Tone, string> = {
+  primary: 'bg-primary-tint',
+  success: 'bg-success-tint',
+  warning: 'bg-warning-tint',
+  danger: 'bg-danger-tint',
+  escalated: 'bg-escalated-tint',
+  neutral: 'bg-neutral-tint',
+};

@@ -88,7 +88,7 @@ export function setUpServerFixture(options: TestServerOptions = {}) {
 }
 
 /** Turns lists of factory records into an intake body for `clinicId`. */
-export function addClinicId(lists: object, clinicId: string): object {
+function addClinicId(lists: object, clinicId: string): object {
   const entries = Object.entries(lists).map(([collection, records]) => [
     collection,
     records.map((record: object) => ({ ...record, clinicId })),
@@ -96,12 +96,18 @@ export function addClinicId(lists: object, clinicId: string): object {
   return { clinicId, ...Object.fromEntries(entries) };
 }
 
-/** Connects as the phone does, for the current test only. `events` collects what it receives. */
-export async function connectSocket(url: string, token: unknown) {
+/** Opens a socket as the phone does, for the current test only. `events` is what it received. */
+export function openSocket(url: string, token: unknown) {
   const socket = io(url, { auth: { token }, transports: ['websocket'], forceNew: true });
   onTestFinished(() => void socket.close());
   const events: unknown[] = [];
   socket.onAny((...nameAndData) => events.push(...nameAndData));
+  return { socket, events };
+}
+
+/** Like `openSocket`, but waits for the connection and rejects if the server denies it. */
+export async function connectSocket(url: string, token: unknown) {
+  const { socket, events } = openSocket(url, token);
   await new Promise<void>((resolve, reject) => {
     socket.once('connect', resolve).once('connect_error', reject);
   });

@@ -1,0 +1,104 @@
+import { describe, expect, test } from 'vitest';
+
+import {
+  buildApproveChange,
+  buildRecords,
+  buildReferral,
+} from '../../test/support/record-factories';
+import { connectSocket, POLL_OPTIONS, setUpServerFixture } from '../../test/support/server-fixture';
+import { createToken, revokeProviderTokens } from '../auth/tokens';
+
+const fixture = setUpServerFixture();
+
+// A new server cannot relay the notifications of the test's setup, and it learns of later
+// requests to the fixture's server only through PostgreSQL, as another process would.
+async function connectToNewServer(token) {
+  return connectSocket((await fixture.startServer()).url, token);
+}
+
+describe('events', () => {
+  test('a referral from intake emits one referral:new, with no data', async () => {
+    const { token, sendIntake } = await fixture.createClinic({});
+    const { events } = await connectToNewServer(token);
+
+    await sendIntake(buildRecords());
+
+    await expect.poll(() => events, POLL_OPTIONS).toEqual(['referral:new']);
+  });
+
+  test('a referral inserted by SQL emits referral:new', async () => {
+    const { token, clinicId } = await fixture.createClinic();
+    const { events } = await connectToNewServer(token);
+
+    await fixture.database
+      .insertInto('referrals')
+      .values(buildReferral({ id: 'referral-2', clinicId }))
+      .execute();
+
+    await expect.poll(() => events, POLL_OPTIONS).toEqual(['referral:new']);
+  });
+
+  test("a push emits changed, and another clinic's referral emits nothing", async () => {
+    const { token, phone } = await fixture.createClinic();
+    const { events } = await connectToNewServer(token);
+
+    await fixture.createClinic();
+    await phone.push([buildApproveChange()]);
+
+    await expect.poll(() => events, POLL_OPTIONS).toEqual(['changed']);
+  });
+});
+
+describe('access', () => {
+  test.each([undefined, 'unknown', 'a\0b', { token: 1 }])(
+    'the token %j is denied',
+    async (token) => {
+      await expect(connectSocket(fixture.testServer.url, token)).rejects.toThrow('unauthorized');
+    },
+  );
+
+  test('an intake key is denied', async () => {
+    const { key } = await fixture.createClinic();
+
+    await expect(connectSocket(fixture.testServer.url, key)).rejects.toThrow('unauthorized');
+  });
+
+  test('a disabled provider is denied', async () => {
+    const { token, updateProvider } = await fixture.createClinic();
+    await updateProvider({ disabled: true });
+
+    await expect(connectSocket(fixture.testServer.url, token)).rejects.toThrow('forbidden');
+  });
+
+  test.each([
+    ['signs out', ({ phone }) => phone.post('/auth/sign-out')],
+    [
+      'has every token revoked',
+      ({ provider }) => revokeProviderTokens(fixture.database, provider.id),
+    ],
+    ['is disabled', ({ updateProvider }) => updateProvider({ disabled: true })],
+    [
+      'is transferred',
+      async ({ updateProvider }) =>
+        updateProvider({ clinicId: (await fixture.createClinic()).clinicId }),
+    ],
+  ])('a provider who %s is disconnected', async (_name, endAccess) => {
+    const clinic = await fixture.createClinic();
+    const { socket } = await connectToNewServer(clinic.token);
+
+    await endAccess(clinic);
+
+    await expect.poll(() => socket.active, POLL_OPTIONS).toBe(false);
+  });
+
+  test("a sign-out leaves the provider's other session connected", async () => {
+    const { phone, provider, sendIntake } = await fixture.createClinic({});
+    const otherToken = await createToken(fixture.database, provider, fixture.clock.now());
+    const { events } = await connectToNewServer(otherToken);
+
+    await phone.post('/auth/sign-out');
+    await sendIntake(buildRecords());
+
+    await expect.poll(() => events, POLL_OPTIONS).toEqual(['referral:new']);
+  });
+});

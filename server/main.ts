@@ -6,6 +6,7 @@ import { connectDatabase } from './db/database';
 import { describeStartupError } from './db/errors';
 import { migrateDatabase } from './db/migrate';
 import { isSampleDatabase } from './db/sample-marker';
+import { createSenders } from './messaging/settings';
 import { loadSettings } from './settings';
 
 // A phone that lost its signal never acknowledges a close, and would delay the exit by minutes.
@@ -24,6 +25,7 @@ async function runServer(): Promise<void> {
   const server = await buildServer({
     database,
     clock: systemClock,
+    ...createSenders(settings),
     corsOrigins: settings.CORS_ORIGINS,
     trustProxy: settings.TRUST_PROXY,
     logger: { level: settings.LOG_LEVEL },

@@ -2,6 +2,8 @@ import { describeIssue } from '@shanko/domain';
 import { existsSync } from 'node:fs';
 import { z } from 'zod';
 
+import { messagingSettingsSchema } from './messaging/settings';
+
 const ENV_FILE_PATH = '.env';
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
 
@@ -23,7 +25,7 @@ const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
 
 const portError = { error: 'must be an integer from 0 to 65535' };
 
-const settingsSchema = z.object({
+const coreSettingsSchema = z.object({
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
     error: 'must be set to a URL such as postgres://user:password@localhost:5432/shanko',
@@ -40,6 +42,8 @@ const settingsSchema = z.object({
   TRUST_PROXY: createListSchema(proxyAddressSchema),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
 });
+
+const settingsSchema = coreSettingsSchema.and(messagingSettingsSchema);
 
 export type Settings = z.infer<typeof settingsSchema>;
 

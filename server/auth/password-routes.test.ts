@@ -1,40 +1,35 @@
-import { API_PREFIX, toBanglaDigits } from '@shanko/domain';
+import { toBanglaDigits } from '@shanko/domain';
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
-import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { insertTestClinic } from '../../test/support/test-clinic';
-import { createTestDatabase } from '../../test/support/test-database';
-import { startTestServer } from '../../test/support/test-server';
+import { createApiClient } from '../../test/support/api-client';
+import { POLL_OPTIONS, setUpServerFixture } from '../../test/support/server-fixture';
 
 const password = randomUUID();
-let database, drop, provider, unknownIdentifier;
+const fixture = setUpServerFixture();
+let provider, unknownIdentifier;
 
-beforeAll(async () => {
-  ({ database, drop } = await createTestDatabase());
-});
 beforeEach(async () => {
-  ({ provider } = await insertTestClinic(database));
+  ({ provider } = await fixture.createClinic());
   unknownIdentifier = `${randomUUID()}@example.org`;
 });
-afterAll(() => drop());
 
 async function startServer(options = {}) {
   const send = vi.fn();
   const logLines = [];
-  const { server, close } = await startTestServer(database, {
+  const { apiUrl, close } = await fixture.startServer({
     mailer: { sendMail: send },
     smsSender: { sendSms: send },
     logger: { level: 'error', stream: { write: (line) => logLines.push(JSON.parse(line)) } },
     ...options,
   });
-  onTestFinished(close);
 
   async function post(path, payload) {
-    const response = await server.inject({ method: 'POST', url: API_PREFIX + path, payload });
-    return { status: response.statusCode, body: response.json() };
+    const { status, body } = await createApiClient(apiUrl).post(path, payload);
+    return { status, body };
   }
-  const waitForMessage = () => vi.waitUntil(() => send.mock.lastCall?.[0], 10_000);
+  const waitForMessage = () => vi.waitUntil(() => send.mock.lastCall?.[0], POLL_OPTIONS);
   return { post, send, waitForMessage, logLines, close };
 }
 
@@ -48,8 +43,7 @@ describe('POST /auth/code', () => {
   });
 
   it('answers and throttles an unknown identifier like a known one', async () => {
-    const now = new Date();
-    const { post } = await startServer({ clock: { now: () => now } });
+    const { post } = await startServer();
 
     for (const expectedStatus of [200, 200, 200, 429]) {
       const response = await post('/auth/code', { identifier: provider.email });

@@ -1,24 +1,13 @@
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
-import { insertTestClinic } from '../../test/support/test-clinic';
-import { createTestDatabase } from '../../test/support/test-database';
-import { startTestServer } from '../../test/support/test-server';
+import { setUpServerFixture } from '../../test/support/server-fixture';
 
-let testDatabase, testServer, clinic;
+const fixture = setUpServerFixture();
 
-beforeAll(async () => {
-  testDatabase = await createTestDatabase();
-  testServer = await startTestServer(testDatabase.database);
-  clinic = await insertTestClinic(testDatabase.database);
-});
-afterAll(async () => {
-  await testServer.close();
-  await testDatabase.drop();
-});
-
-function requestSearch(queryString, bearer = clinic.token) {
-  const headers = { authorization: `Bearer ${bearer}` };
-  return fetch(`${testServer.apiUrl}/icd11${queryString}`, { headers });
+async function requestSearch(queryString) {
+  const { token } = await fixture.createClinic();
+  const headers = { authorization: `Bearer ${token}` };
+  return fetch(`${fixture.testServer.apiUrl}/icd11${queryString}`, { headers });
 }
 
 describe('GET /icd11', () => {
@@ -43,6 +32,8 @@ describe('GET /icd11', () => {
   });
 
   it('refuses an intake key', async () => {
-    expect((await requestSearch('?q=fever', clinic.key)).status).toBe(401);
+    const { key } = await fixture.createClinic();
+
+    expect((await fixture.createClient(key).get('/icd11', { q: 'fever' })).status).toBe(401);
   });
 });

@@ -1,5 +1,6 @@
 import type { EscalationForm, ServiceForm } from '@shanko/domain';
 
+import type { LocalDatabase } from '../../lib/database/schema';
 import type { ClinicContext } from '../dependencies';
 import { deleteDraft } from '../store/drafts';
 import { submitChange, type NewChange, type SubmitOutcome } from '../sync/submit-change';
@@ -40,47 +41,50 @@ export function servePatient(
   { id, referralId, form, prefilledAgeYears }: ServiceSubmission,
 ): Promise<SubmitOutcome> {
   const ageYears = form.ageYears === prefilledAgeYears ? undefined : form.ageYears;
-  return submitCare(context, {
-    id,
-    entity: 'service',
-    op: 'create',
-    recordId: id,
-    payload: { ...form, from: 'approved', referralId, ageYears },
-  });
+  return context.database.transaction().execute((transaction) =>
+    submitCare(transaction, context, {
+      id,
+      entity: 'service',
+      op: 'create',
+      recordId: id,
+      payload: { ...form, from: 'approved', referralId, ageYears },
+    }),
+  );
 }
 
-export async function escalateReferral(
+export function escalateReferral(
   context: ClinicContext,
   { id, referralId, form }: CareSubmission<EscalationForm>,
 ): Promise<SubmitOutcome> {
-  const referral = await context.database
-    .selectFrom('referrals')
-    .select('status')
-    .where('id', '=', referralId)
-    .executeTakeFirst();
-  return submitCare(context, {
-    id,
-    entity: 'escalation',
-    op: 'create',
-    recordId: id,
-    payload: { ...form, from: referral?.status === 'served' ? 'served' : 'approved', referralId },
+  return context.database.transaction().execute(async (transaction) => {
+    const referral = await transaction
+      .selectFrom('referrals')
+      .select('status')
+      .where('id', '=', referralId)
+      .executeTakeFirst();
+    return submitCare(transaction, context, {
+      id,
+      entity: 'escalation',
+      op: 'create',
+      recordId: id,
+      payload: { ...form, from: referral?.status === 'served' ? 'served' : 'approved', referralId },
+    });
   });
 }
 
-function submitCare(
+async function submitCare(
+  transaction: LocalDatabase,
   context: ClinicContext,
   change: Extract<NewChange, { op: 'create' }>,
 ): Promise<SubmitOutcome> {
-  const { database, providerId } = context;
+  const { providerId } = context;
   const { id, entity, payload } = change;
-  return database.transaction().execute(async (transaction) => {
-    const duplicate = await transaction
-      .selectFrom('outbox')
-      .select('id')
-      .where('id', '=', id)
-      .executeTakeFirst();
-    if (duplicate) return 'applied';
-    await deleteDraft(transaction, { providerId, referralId: payload.referralId, entity });
-    return submitChange(transaction, context, change);
-  });
+  const duplicate = await transaction
+    .selectFrom('outbox')
+    .select('id')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (duplicate) return 'applied';
+  await deleteDraft(transaction, { providerId, referralId: payload.referralId, entity });
+  return submitChange(transaction, context, change);
 }

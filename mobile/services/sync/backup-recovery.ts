@@ -1,5 +1,4 @@
-import { getChangeSource, type Timestamp } from '@shanko/domain';
-import { subHours } from 'date-fns/subHours';
+import { getChangeSource, type SourceReference } from '@shanko/domain';
 import { sql } from 'kysely';
 
 import { toSqlList } from '../../lib/database/json';
@@ -8,7 +7,7 @@ import { loadCurrentRecords, SYNCED_TABLES, type RecordsByTable } from '../store
 import { ANSWERED_STATES, listUnsentEntries } from './outbox';
 import { updateSyncState } from './sync-state';
 
-const ANSWERED_CHANGE_RETENTION_HOURS = 30 * 24;
+const SOURCE_TABLES = { referral: 'referrals', meeting: 'meetings' } as const;
 
 /**
  * Reacts to a server that was restored from a backup: queues the answered changes again and
@@ -50,11 +49,23 @@ export async function unmarkStaleRecords(
   }
 }
 
-/** Deletes the records that the restored server lacks, except those that unsent changes need. */
-export async function deleteStaleRecords(transaction: LocalDatabase): Promise<void> {
+/** The referrals and meetings that unsent changes refer to and the restored server lacks. */
+async function listMissingSources(transaction: LocalDatabase): Promise<SourceReference[]> {
   const entries = await listUnsentEntries(transaction, null);
   const sources = entries.map((entry) => getChangeSource(entry.change));
-  const records = await loadCurrentRecords(transaction, sources);
+  const staleRows = await transaction
+    .selectFrom('staleRecords')
+    .selectAll()
+    .where('id', 'in', toSqlList(sources.map((source) => source.sourceId)))
+    .execute();
+  return sources.filter(({ sourceType, sourceId }) =>
+    staleRows.some((row) => row.collection === SOURCE_TABLES[sourceType] && row.id === sourceId),
+  );
+}
+
+/** Deletes the records that the restored server lacks, except those that unsent changes need. */
+export async function deleteStaleRecords(transaction: LocalDatabase): Promise<void> {
+  const records = await loadCurrentRecords(transaction, await listMissingSources(transaction));
   const mhvs = [...records.referrals, ...records.meetings].map(({ mhvId }) => ({ id: mhvId }));
   const neededRecords: RecordsByTable = { ...records, mhvs };
   for (const table of SYNCED_TABLES) {
@@ -65,22 +76,4 @@ export async function deleteStaleRecords(transaction: LocalDatabase): Promise<vo
     );
     await sql`delete from ${unneededRows}`.execute(transaction);
   }
-}
-
-/** Retention is counted in server time, so that a wrong phone clock cannot shorten it. */
-export async function expireAnsweredChanges(
-  transaction: LocalDatabase,
-  serverTime: Timestamp,
-): Promise<void> {
-  await transaction
-    .updateTable('outbox')
-    .set({ confirmedAt: serverTime })
-    .where('state', 'in', ANSWERED_STATES)
-    .where('confirmedAt', 'is', null)
-    .execute();
-  await transaction
-    .deleteFrom('outbox')
-    .where('confirmedAt', '<', subHours(serverTime, ANSWERED_CHANGE_RETENTION_HOURS).toISOString())
-    .where((builder) => builder.or({ state: 'applied', isReviewed: 1 }))
-    .execute();
 }

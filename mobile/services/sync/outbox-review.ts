@@ -1,6 +1,6 @@
 import { toSqlList } from '../../lib/database/json';
 import type { ClinicContext } from '../dependencies';
-import { rebaseUnsentChanges } from './replay';
+import { rebaseLocalChanges } from './replay';
 
 // What a provider can do about a change on Sync Status. None of it deletes a record of the server.
 
@@ -11,7 +11,7 @@ export async function retryRefusedChange(
   await database
     .transaction()
     .execute((transaction) =>
-      rebaseUnsentChanges(transaction, () =>
+      rebaseLocalChanges(transaction, () =>
         transaction
           .updateTable('outbox')
           .set({ state: 'queued', error: null })

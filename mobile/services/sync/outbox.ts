@@ -1,4 +1,4 @@
-import type { Change, Source } from '@shanko/domain';
+import { canReachStatus, type Change, type Source } from '@shanko/domain';
 import type { NotNull, Selectable } from 'kysely';
 
 import { decodeJson } from '../../lib/database/json';
@@ -40,6 +40,11 @@ export interface ConflictEntry extends OutboxEntry {
   serverRecord: Source;
 }
 
+export interface ReplayEntry extends OutboxEntry {
+  /** Null unless the change lost a conflict. */
+  serverRecord: Source | null;
+}
+
 function getOwnStatus(row: Selectable<OutboxTable>, providerId: string | null): UnsentStatus {
   if (row.state === 'refused') return 'refused';
   if (row.authorId !== providerId && !row.isReleased) return 'held';
@@ -48,6 +53,12 @@ function getOwnStatus(row: Selectable<OutboxTable>, providerId: string | null): 
 
 export function isSendable(status: UnsentStatus): boolean {
   return status === 'queued' || status === 'flagged';
+}
+
+/** Whether `change` is a missing earlier step, such as an approval, that `entry` is waiting for. */
+function isPrerequisite(change: Change, { error, change: waitingChange }: UnsentEntry): boolean {
+  if (change.entity === 'meeting' || waitingChange.entity === 'meeting') return false;
+  return error === 'not_yet' && canReachStatus(change.payload.from, waitingChange.payload.from);
 }
 
 /** Oldest first, as `providerId` sees them. Pass null when nobody is signed in. */
@@ -62,16 +73,37 @@ export async function listUnsentEntries(
     .orderBy('sequence')
     .execute();
 
-  const blockedSourceKeys = new Set<string>();
+  const blockers: UnsentEntry[] = [];
   return rows.map((row) => {
     const { sourceKey, authorId, attempts, lastAttemptAt, error } = row;
-    const ownStatus = getOwnStatus(row, providerId);
-    const status =
-      isSendable(ownStatus) && blockedSourceKeys.has(sourceKey) ? 'blocked' : ownStatus;
-    if (!isSendable(status)) blockedSourceKeys.add(sourceKey);
     const change = decodeJson(row.change);
-    return { change, sourceKey, authorId, status, attempts, lastAttemptAt, error };
+    const status = getOwnStatus(row, providerId);
+    const entry = { change, sourceKey, authorId, status, attempts, lastAttemptAt, error };
+    if (!isSendable(status)) {
+      blockers.push(entry);
+      return entry;
+    }
+    const isBlocked = blockers.some(
+      (blocker) => blocker.sourceKey === sourceKey && !isPrerequisite(change, blocker),
+    );
+    return isBlocked ? { ...entry, status: 'blocked' } : entry;
   });
+}
+
+/** Queued changes, and answered ones whose records a pull has yet to deliver. Oldest first. */
+export async function listReplayEntries(database: LocalDatabase): Promise<ReplayEntry[]> {
+  const rows = await database
+    .selectFrom('outbox')
+    .select(['change', 'sourceKey', 'authorId', 'conflictRecord'])
+    .where('state', '!=', 'refused')
+    .where('confirmedAt', 'is', null)
+    .orderBy('sequence')
+    .execute();
+  return rows.map(({ change, conflictRecord, ...entry }) => ({
+    ...entry,
+    change: decodeJson(change),
+    serverRecord: conflictRecord === null ? null : decodeJson(conflictRecord),
+  }));
 }
 
 /** Conflicts that the provider has not reviewed, oldest first. */

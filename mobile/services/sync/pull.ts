@@ -6,12 +6,12 @@ import type { ClinicContext } from '../dependencies';
 import { listRates, replaceRates } from '../store/rates';
 import { upsertRecords, type RecordsByTable } from '../store/records';
 import {
-  deleteStaleRecords,
+  confirmAnsweredChanges,
   expireAnsweredChanges,
-  hasStaleRecords,
-  unmarkStaleRecords,
-} from './backup-recovery';
-import { rebaseUnsentChanges } from './replay';
+  hasUnconfirmedChanges,
+} from './answered-changes';
+import { deleteStaleRecords, hasStaleRecords, unmarkStaleRecords } from './backup-recovery';
+import { rebaseLocalChanges } from './replay';
 import { loadSyncState, updateSyncState } from './sync-state';
 
 export interface PulledPage {
@@ -52,12 +52,14 @@ async function storePage(
   const hasNewData =
     Object.values(records).some((list) => list?.length) ||
     encodeJson(rates) !== encodeJson(storedRates);
-  if (!hasNewData && !isRecovering) return false;
+  const confirmsChanges = !page.more && (await hasUnconfirmedChanges(transaction));
+  if (!hasNewData && !confirmsChanges && !isRecovering) return false;
 
-  await rebaseUnsentChanges(transaction, async () => {
+  await rebaseLocalChanges(transaction, async () => {
     await upsertRecords(transaction, records);
     await replaceRates(transaction, rates);
     await requeuePrematureChanges(transaction, records);
+    if (confirmsChanges) await confirmAnsweredChanges(transaction, page.serverTime);
     if (isRecovering) await unmarkStaleRecords(transaction, records);
     if (isRecovering && !page.more) await deleteStaleRecords(transaction);
   });

@@ -1,17 +1,10 @@
-import {
-  createEmptyRecordSet,
-  getChangeSource,
-  mergeRecords,
-  type ChangeResult,
-} from '@shanko/domain';
+import type { ChangeResult } from '@shanko/domain';
 import type { Updateable } from 'kysely';
 
 import { encodeJson, toSqlList } from '../../lib/database/json';
 import type { LocalDatabase, OutboxTable } from '../../lib/database/schema';
-import { loadCurrentRecords, upsertRecords } from '../store/records';
-import { getAnswerEffect } from './answer-effect';
 import type { OutboxEntry } from './outbox';
-import { rebaseUnsentChanges } from './replay';
+import { rebaseLocalChanges } from './replay';
 import { updateSyncState } from './sync-state';
 
 export interface Answer {
@@ -19,31 +12,18 @@ export interface Answer {
   result: ChangeResult;
 }
 
-/** Takes answered changes out of the queue and writes their effects, in one transaction. */
+/** Takes answered changes out of the queue and shows their outcomes, in one transaction. */
 export async function storeAnswers(
   database: LocalDatabase,
   answers: Answer[],
   seen: string,
 ): Promise<void> {
   await database.transaction().execute((transaction) =>
-    rebaseUnsentChanges(transaction, async () => {
-      await writeEffects(transaction, answers);
+    rebaseLocalChanges(transaction, async () => {
       await writeOutcomes(transaction, answers);
       await updateSyncState(transaction, { seen });
     }),
   );
-}
-
-async function writeEffects(transaction: LocalDatabase, answers: Answer[]): Promise<void> {
-  const sources = answers.map(({ entry }) => getChangeSource(entry.change));
-  let records = await loadCurrentRecords(transaction, sources);
-  let writes = createEmptyRecordSet();
-  for (const { entry, result } of answers) {
-    const effect = getAnswerEffect(records, entry, result);
-    records = mergeRecords(records, effect);
-    writes = mergeRecords(writes, effect);
-  }
-  await upsertRecords(transaction, writes);
 }
 
 async function writeOutcomes(transaction: LocalDatabase, answers: Answer[]): Promise<void> {
@@ -62,7 +42,7 @@ async function writeOutcomes(transaction: LocalDatabase, answers: Answer[]): Pro
       await markAnswered(transaction, [id], { state: 'refused', error: result.error.code });
     }
   }
-  await markAnswered(transaction, appliedIds, { state: 'applied' });
+  await markAnswered(transaction, appliedIds, { state: 'applied', isReviewed: 0 });
 }
 
 async function markAnswered(

@@ -1,21 +1,25 @@
 import {
   applyChange,
   createEmptyRecordSet,
+  deriveIncomeEntry,
+  findById,
   getChangeSource,
+  isReferral,
   mergeRecords,
   RECORD_COLLECTIONS,
   type ChangeEvaluation,
   type CurrentRecords,
   type RecordSet,
+  type Source,
 } from '@shanko/domain';
 import { sql } from 'kysely';
 
 import { encodeJson } from '../../lib/database/json';
 import type { LocalDatabase } from '../../lib/database/schema';
 import { loadCurrentRecords, upsertRecords } from '../store/records';
-import { listUnsentEntries, type OutboxEntry } from './outbox';
+import { listReplayEntries, type OutboxEntry } from './outbox';
 
-// The record tables hold what screens show: the server's records with the unsent changes applied.
+// The record tables hold what screens show: the pulled records with local changes replayed on top.
 // `serverCopies` holds what those changes overwrote. Call these functions inside a transaction.
 
 export function evaluateEntry(records: CurrentRecords, entry: OutboxEntry): ChangeEvaluation {
@@ -23,8 +27,8 @@ export function evaluateEntry(records: CurrentRecords, entry: OutboxEntry): Chan
   return applyChange(records, change, { authorId, receivedAt: change.createdAt });
 }
 
-/** Shows the effect of unsent changes, and saves the server copies that it overwrites. */
-export async function writeUnsentEffect(
+/** Shows the effect of local changes, and saves the server copies that it overwrites. */
+export async function writeLocalEffect(
   transaction: LocalDatabase,
   writes: Partial<RecordSet>,
 ): Promise<void> {
@@ -60,28 +64,43 @@ async function restoreServerCopies(transaction: LocalDatabase): Promise<void> {
   await transaction.deleteFrom('serverCopies').execute();
 }
 
-/** A change that no longer fits is skipped here and still pushed: only the server decides. */
-async function replayUnsentChanges(transaction: LocalDatabase): Promise<void> {
-  const unsentEntries = await listUnsentEntries(transaction, null);
-  const entries = unsentEntries.filter((entry) => entry.status !== 'refused');
-  const sources = entries.map((entry) => getChangeSource(entry.change));
-  let records = await loadCurrentRecords(transaction, sources);
-  let writes = createEmptyRecordSet();
-  for (const entry of entries) {
-    const evaluation = evaluateEntry(records, entry);
-    if (evaluation.outcome !== 'applied') continue;
-    records = mergeRecords(records, evaluation.writes);
-    writes = mergeRecords(writes, evaluation.writes);
-  }
-  await writeUnsentEffect(transaction, writes);
+/** The record that won a conflict, unless a pull has delivered it or a later version. */
+function getConflictWrites(records: CurrentRecords, source: Source): Partial<RecordSet> {
+  const localSources: Source[] = isReferral(source) ? records.referrals : records.meetings;
+  if (source.version <= (findById(localSources, source.id)?.version ?? 0)) return {};
+  const incomeEntries = [deriveIncomeEntry(source, records)];
+  return isReferral(source)
+    ? { referrals: [source], incomeEntries }
+    : { meetings: [source], incomeEntries };
 }
 
-/** Runs `update` on the server's records alone, then replays the changes that are still unsent. */
-export async function rebaseUnsentChanges(
+/** A change that no longer fits is skipped here and still pushed: only the server decides. */
+async function replayLocalChanges(transaction: LocalDatabase): Promise<void> {
+  const entries = await listReplayEntries(transaction);
+  const sources = entries.map((entry) => getChangeSource(entry.change));
+  let records = await loadCurrentRecords(transaction, sources);
+  let effect = createEmptyRecordSet();
+
+  function addWrites(writes: Partial<RecordSet>): void {
+    records = mergeRecords(records, writes);
+    effect = mergeRecords(effect, writes);
+  }
+
+  for (const entry of entries) {
+    if (entry.serverRecord) addWrites(getConflictWrites(records, entry.serverRecord));
+    const evaluation = evaluateEntry(records, entry);
+    const expectedOutcome = entry.serverRecord ? 'conflict' : 'applied';
+    if (evaluation.outcome === expectedOutcome) addWrites(evaluation.writes);
+  }
+  await writeLocalEffect(transaction, effect);
+}
+
+/** Runs `update` on the server's records alone, then replays the local changes on the result. */
+export async function rebaseLocalChanges(
   transaction: LocalDatabase,
   update: () => Promise<unknown>,
 ): Promise<void> {
   await restoreServerCopies(transaction);
   await update();
-  await replayUnsentChanges(transaction);
+  await replayLocalChanges(transaction);
 }

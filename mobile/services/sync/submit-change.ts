@@ -11,7 +11,7 @@ import { encodeJson } from '../../lib/database/json';
 import type { LocalDatabase } from '../../lib/database/schema';
 import type { ClinicContext } from '../dependencies';
 import { loadCurrentRecords } from '../store/records';
-import { evaluateEntry, writeUnsentEffect } from './replay';
+import { evaluateEntry, writeLocalEffect } from './replay';
 
 type OmitFromEach<T, Key extends PropertyKey> = T extends unknown ? Omit<T, Key> : never;
 
@@ -54,7 +54,7 @@ export async function submitChange(
     .values({ ...entry, id: change.id, change: encodeJson(change) })
     .execute();
   if (evaluation.outcome !== 'applied') return 'conflict';
-  await writeUnsentEffect(transaction, evaluation.writes);
+  await writeLocalEffect(transaction, evaluation.writes);
   return 'applied';
 }
 

@@ -86,7 +86,7 @@ export function startSyncEngine(context: ClinicContext, listener: SyncListener):
       const error = await runCycleWithRecovery().then(() => null, handleCycleError);
       outcome = {
         error,
-        nextSyncDelayMs: await getNextSyncDelayMs(context, isRealtimeConnected && !error),
+        nextSyncDelayMs: await getNextSyncDelayMs(context, isRealtimeConnected, error),
       };
     } while (isCycleRequested && !isStopped);
     activeRun = null;

@@ -4,11 +4,12 @@ import type { Queryable } from '../db/database';
 import { removeInflection } from './words';
 
 const MIN_CORRECTED_WORD_LENGTH = 4;
+const MIN_SUFFIX_LENGTH = 4;
 
 export interface WordMatch {
   /** Index words that the query word stands for. */
   wholeWords: string[];
-  /** Index words that it is only the beginning of. */
+  /** Index words that it only begins or ends, as "sinusitis" ends "rhinosinusitis". */
   completions: string[];
 }
 
@@ -22,8 +23,10 @@ function listTranspositions(word: string): string[] {
 
 /** The index words nearest to a misspelled word. One that sounds the same may differ more. */
 async function findCorrections(database: Queryable, queryWord: string): Promise<string[]> {
-  const maxEditCount = queryWord.length < 8 ? 1 : 2;
-  const maxHomophoneEditCount = Math.min(Math.floor(queryWord.length / 2), 3);
+  // One Bangla conjunct or dotted letter takes two code points.
+  const minLengthForTwoEdits = /\p{Script=Bengali}/u.test(queryWord) ? 5 : 8;
+  const maxEditCount = queryWord.length < minLengthForTwoEdits ? 1 : 2;
+  const maxHomophoneEditCount = queryWord.length < 6 ? maxEditCount : 3;
   const { rows } = await sql<{ word: string }>`
     select word
     from diagnosis_words, lateral (
@@ -44,10 +47,18 @@ async function findCorrections(database: Queryable, queryWord: string): Promise<
 /** Only a word that matches nothing is corrected, so "hypotension" never finds hypertension. */
 export async function matchWord(database: Queryable, queryWord: string): Promise<WordMatch> {
   const stem = removeInflection(queryWord);
+  // A word holds only letters and digits, so it needs no escaping.
+  const patterns = [`${queryWord}%`];
+  if (queryWord.length >= MIN_SUFFIX_LENGTH) patterns.push(`%${queryWord}`);
   const rows = await database
     .selectFrom('diagnosisWords')
     .select('word')
-    .where((where) => where('word', '^@', queryWord).or('word', '=', stem))
+    .where((where) =>
+      where.or([
+        where('word', '=', stem),
+        ...patterns.map((pattern) => where('word', 'like', pattern)),
+      ]),
+    )
     .execute();
   if (rows.length === 0 && queryWord.length >= MIN_CORRECTED_WORD_LENGTH) {
     return { wholeWords: await findCorrections(database, queryWord), completions: [] };

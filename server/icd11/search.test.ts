@@ -44,6 +44,9 @@ describe('searchDiagnoses before any import', () => {
     ['a Bangla prefix', 'নিউমো', 'CA40.Z'],
     ['a Bangla typo', 'মাথা ব্যাথা', 'MB4D'],
     ['a Bangla compound without its space', 'মাথাব্যথা', 'MB4D'],
+    ['a Bangla compound with an extra space', 'শ্বাস কষ্ট', 'MD11.5'],
+    ['Bangla without a silent letter', 'জর', 'MG26'],
+    ['a simplified Bangla conjunct', 'যক্ষা', '1B1Z'],
     ['a Bangla case ending', 'গলায় ব্যথা', 'CA02.Z'],
     ['a precomposed Bangla letter', 'ডা\u09DFরি\u09DFা', 'ME05.1'],
   ])('finds by %s', async (_description, query, expected) => {
@@ -97,12 +100,13 @@ describe('searchDiagnoses before any import', () => {
 
 describe('searchDiagnoses with a classification', () => {
   const inventedTitles = [
-    'Fever',
+    'Zorb fever',
     'Chronic zorbitis of left ear',
     'Zorbitis, unspecified',
     'Zorbitisoid rash',
     "Émile's syndrome",
     'Malignant neoplasms of zorb gland',
+    'Joint',
     ...Array.from({ length: 30 }, (_, index) => `Quillosis type ${index}`),
   ];
 
@@ -117,8 +121,12 @@ describe('searchDiagnoses with a classification', () => {
       .execute((transaction) => replaceDiagnoses(transaction, classification));
   });
 
-  it('ranks common diagnoses before an exact title', async () => {
+  it('ranks common diagnoses before shorter titles', async () => {
     expect((await searchCodes('fever')).at(-1)).toBe('ZZ10');
+  });
+
+  it('ranks an exact title before a common diagnosis that only contains it', async () => {
+    expect(await searchCodes('joint')).toEqual(['ZZ16', 'ME82']);
   });
 
   it('ranks the general title, then longer titles, then completions', async () => {

@@ -61,8 +61,9 @@ async function searchByWords(database: Queryable, queryWords: string[]): Promise
     from full_matches full join named_matches using (code) join diagnoses using (code)
     order by
       whole_word_count is null,
-      is_common desc,
+      -- Before is_common, so that "eclampsia" does not offer pre-eclampsia first.
       ${queryWords.join(' ')} = any(phrases) desc,
+      is_common desc,
       whole_word_count desc,
       phrase_length desc nulls last,
       title_word_count,

@@ -27,7 +27,13 @@ describe('phoneCellSchema', () => {
     expect(() => phoneCellSchema.parse(cell)).toThrow(/scientific notation.*column as Text/);
   });
 
-  it.each(['0130000', 'none', '01300000000, 01300000001'])('refuses %s', (cell) => {
+  it.each([
+    '0130000',
+    'none',
+    '01300000000, 01300000001',
+    '01300000000/01300000001',
+    '1300000000.0',
+  ])('refuses %s', (cell) => {
     expect(() => phoneCellSchema.parse(cell)).toThrow('not one valid phone number');
   });
 });
@@ -35,6 +41,10 @@ describe('phoneCellSchema', () => {
 describe('idCellSchema', () => {
   it('converts Bangla digits', () => {
     expect(idCellSchema.parse('CC-১০০১')).toBe('CC-1001');
+  });
+
+  it('removes the invisible characters of pasted text', () => {
+    expect(idCellSchema.parse('\u200ECC-1001\u200B')).toBe('CC-1001');
   });
 
   it('refuses scientific notation', () => {

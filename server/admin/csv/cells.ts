@@ -16,7 +16,8 @@ const GROUPED_NUMBER = /^[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d+)?$/;
 
 /** Spreadsheet users write '017… or ="017…" to keep a number as text. */
 function unwrapNumericText(cell: string): string {
-  return toAsciiDigits(normalizeText(cell.replace(/^'|^="(.*)"$/, '$1')));
+  const visibleText = cell.replace(/\p{Cf}/gu, '');
+  return toAsciiDigits(normalizeText(visibleText.replace(/^'|^="(.*)"$/, '$1')));
 }
 
 const numericTextSchema = z
@@ -52,6 +53,7 @@ export const nameCellSchema = z
     (cell) => !/^#(N\/A|[A-Z/0]+[!?])$/.test(cell),
     'is the error value of a formula. Correct the cell in the spreadsheet.',
   )
+  .refine((cell) => !/\p{Cc}/u.test(cell), 'contains a control character. Type the cell again.')
   .pipe(requiredShortTextSchema);
 
 export const nameListCellSchema = z

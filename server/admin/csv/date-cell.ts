@@ -19,11 +19,16 @@ function listPossibleDates(cell: string): CalendarDate[] {
   return [...new Set(dates)];
 }
 
+function describeInvalidDate(cell: string): string {
+  if (/^\d{5}$/.test(cell)) return "is a spreadsheet's serial number for a date";
+  return 'is not a valid date with a 4-digit year';
+}
+
 /** Accepts any usual spelling of a date that has exactly one reading. */
 export const dateCellSchema = z.string().transform((cell, context) => {
   const [date, otherDate] = listPossibleDates(cell);
   if (date && !otherDate) return date;
-  const cause = date ? `could mean ${date} or ${otherDate}` : 'is not a date with a 4-digit year';
+  const cause = date ? `could mean ${date} or ${otherDate}` : describeInvalidDate(cell);
   context.addIssue(`${cause}. Write it as YYYY-MM-DD.`);
   return z.NEVER;
 });

@@ -63,7 +63,7 @@ describe('import', () => {
     expect(stderr.trim().split('\n').slice(1)).toEqual([
       'line 2, column id: must not be empty',
       'line 2, column name: must not be empty',
-      'line 4, column upazila: "Z\\u0000" must not contain NUL or an unpaired surrogate',
+      'line 4, column upazila: "Z\\u0000" contains a control character. Type the cell again.',
       '3 errors. Nothing was imported.',
     ]);
   });

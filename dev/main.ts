@@ -5,7 +5,7 @@ import { systemClock } from '../server/context';
 import { isDatabaseUnavailable } from '../server/db/errors';
 import { API_PORT, BROWSER_ORIGINS, EXPO_PORT, findLanHost, LOCAL_API_URL } from './addresses';
 import { openDevDatabase } from './dev-database';
-import { exitWithError } from './exit';
+import { exitWithError, subscribeToTermination } from './exit';
 import { spawnExpo } from './expo/expo-cli';
 import { seedSampleDatabase } from './sample/seed-database';
 import { formatStartupMessage } from './startup-message';
@@ -50,7 +50,7 @@ const expo = spawnExpo(['start', '--port', String(EXPO_PORT)], {
     EXPO_PUBLIC_WEB_API_URL: LOCAL_API_URL,
   },
 });
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
+subscribeToTermination(() => expo.kill());
 
 await once(expo, 'exit');
 await server.close();

@@ -13,6 +13,7 @@ import {
   type PullQuery,
   type PullResponse,
   type RecordSet,
+  type SignInRequest,
   type SignInResponse,
   type Timestamp,
 } from '@shanko/domain';
@@ -84,6 +85,11 @@ export class MemoryServer {
     this.pageSize = options.pageSize ?? Number.POSITIVE_INFINITY;
     this.records = { ...createEmptyRecordSet(), incentiveRates: options.incentiveRates ?? RATES };
     this.writeRecords(options);
+  }
+
+  /** By default, those of the first provider. */
+  getCredentials(provider = this.providers[0]): SignInRequest {
+    return { identifier: provider?.phone ?? '', password: this.password };
   }
 
   advanceTime(durationMs: number): void {

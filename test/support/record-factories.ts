@@ -113,6 +113,13 @@ export function buildReferral(overrides: Partial<Referral> = {}): Referral {
   };
 }
 
+/** Pending referrals `referral-1` to `referral-COUNT`. */
+export function buildReferrals(count: number): Referral[] {
+  return Array.from({ length: count }, (_, index) =>
+    buildReferral({ id: `referral-${index + 1}` }),
+  );
+}
+
 export function buildService(overrides: Partial<Service> = {}): Service {
   return {
     id: 'service-1',

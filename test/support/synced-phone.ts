@@ -14,7 +14,7 @@ export async function createSignedInPhone(options?: MemoryServerOptions): Promis
   const server = new MemoryServer(options);
   const getTrueTimeMs = (): number => Date.parse(server.now);
   const phone = await createTestPhone({ api: server.api, getTrueTimeMs });
-  await phone.signIn({ identifier: server.providers[0]?.phone ?? '', password: server.password });
+  await phone.signIn(server.getCredentials());
   return { phone, server, network: phone.device.network };
 }
 

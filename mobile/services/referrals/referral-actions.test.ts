@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -15,6 +14,7 @@ import {
   SERVICE_FIELDS,
 } from '../../../test/support/record-factories';
 import { createSyncedPhone } from '../../../test/support/synced-phone';
+import { limitFreePages } from '../../../test/support/test-sqlite';
 import { isDiskFullError } from '../../lib/database/sqlite-driver';
 import { loadDraft, saveDraft } from '../store/drafts';
 import { decideReferral, servePatient } from './referral-actions';
@@ -117,8 +117,7 @@ describe('servePatient', () => {
     await saveDraft(database, DRAFT_KEY, DRAFT);
     const recordsBeforeSave = await phone.loadRecords();
     // One free page fits the outbox row, so the save fails halfway, at the service.
-    const { rows } = await sql<{ page_count: number }>`pragma page_count`.execute(database);
-    await sql`pragma max_page_count = ${sql.lit(rows[0].page_count + 1)}`.execute(database);
+    await limitFreePages(database, 1);
 
     const save = saveService(phone, 'referral-1', { advice: 'ক'.repeat(1500) });
 

@@ -12,6 +12,9 @@ const WEB_OVERLAY_STYLE: PickerStyle = {
   inputWeb: { width: '100%', height: '100%', opacity: 0, cursor: 'pointer' },
 };
 
+// Android hides a fully transparent view, the library's default, from screen readers.
+const NATIVE_STYLE: PickerStyle = { headlessAndroidPicker: { opacity: 0.01 } };
+
 export interface SelectOption<Value extends string> {
   value: Value;
   label: string;
@@ -59,7 +62,7 @@ export function Select<Value extends string>({
         touchableWrapperProps={Platform.select({
           ios: { role: 'button', 'aria-label': `${label}, ${selectedLabel}` },
         })}
-        style={isWeb ? WEB_OVERLAY_STYLE : {}}
+        style={isWeb ? WEB_OVERLAY_STYLE : NATIVE_STYLE}
       >
         {display}
       </PickerSelect>

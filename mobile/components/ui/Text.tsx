@@ -31,7 +31,8 @@ export function Text({
   const fontClass = bold ? 'font-bold' : 'font-regular';
   return (
     <NativeText
-      className={`${VARIANTS[variant].sizeClass} ${fontClass} ${className}`}
+      // The font's deep descent sets text above the middle of its line; top-px centres it.
+      className={`top-px ${VARIANTS[variant].sizeClass} ${fontClass} ${className}`}
       style={[{ color: getContentColor(tone) }, style]}
       {...textProps}
     />

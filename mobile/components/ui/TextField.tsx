@@ -81,7 +81,14 @@ export function TextField({
 const styles = StyleSheet.create({
   outline: { borderRadius: radii.field },
   // Paper fixes the height, which would clip large text.
-  input: { flex: 1, height: 'auto', minHeight: FIELD_HEIGHT, minWidth: 0, paddingHorizontal: 14 },
+  input: {
+    flex: 1,
+    height: 'auto',
+    minHeight: FIELD_HEIGHT,
+    minWidth: 0,
+    paddingHorizontal: 14,
+    paddingTop: 3,
+  },
   multiline: {
     minHeight: 80,
     paddingTop: 14,

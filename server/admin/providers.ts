@@ -22,9 +22,11 @@ export async function setProviderPassword(
   typedPassword: string,
 ): Promise<void> {
   const account = await getAccount(database, providerId);
+  if (!typedPassword) throw new CommandError('No password was given on standard input.');
   const { data: password, error } = newPasswordSchema.safeParse(typedPassword);
-  if (error)
+  if (error) {
     throw new CommandError(`The password ${error.issues.map(describeIssue).join(' and ')}.`);
+  }
   await database
     .transaction()
     .execute((transaction) => setPassword(transaction, account, password));

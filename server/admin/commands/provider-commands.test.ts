@@ -34,10 +34,13 @@ describe('provider', () => {
     expect((await signInWith(password)).provider.id).toBe('p1');
   });
 
-  it.each(['', 'short\n'])('set-password refuses %j', async (input) => {
+  it.each([
+    ['', 'No password was given'],
+    ['short\n', 'must be 8 to 200 characters'],
+  ])('set-password refuses %j', async (input, expected) => {
     const { stderr } = await runCommand(['provider', 'set-password', 'p1'], input);
 
-    expect(stderr).toContain('must be 8 to 200 characters');
+    expect(stderr).toContain(expected);
   });
 
   it.each(['set-password', 'sign-out'])('%s revokes the session', async (action) => {

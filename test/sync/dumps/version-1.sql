@@ -1,0 +1,134 @@
+CREATE TABLE clinics (id text primary key, data text not null);
+CREATE TABLE incentiveRates (position integer primary key, data text not null);
+CREATE TABLE providers (
+      id text primary key,
+      name text as (data ->> 'name') stored,
+      data text not null
+    );
+CREATE TABLE mhvs (
+      id text primary key,
+      name text as (data ->> 'name') stored,
+      data text not null
+    );
+CREATE TABLE patients (
+      id text primary key,
+      name text as (data ->> 'name') stored,
+      householdId text as (data ->> 'householdId') stored,
+      data text not null
+    );
+CREATE TABLE referrals (
+      id text primary key,
+      patientId text as (data ->> 'patientId') stored,
+      mhvId text as (data ->> 'mhvId') stored,
+      status text as (data ->> 'status') stored,
+      urgency text as (data ->> 'urgency') stored,
+      createdAt text as (data ->> 'createdAt') stored,
+      data text not null
+    );
+CREATE INDEX referralsByStatus on referrals (status, urgency desc, createdAt);
+CREATE INDEX referralsByPatient on referrals (patientId, status);
+CREATE INDEX referralsByCreatedAt on referrals (createdAt, mhvId, status);
+CREATE TABLE services (
+      id text primary key,
+      referralId text as (data ->> 'referralId') stored,
+      servedAt text as (data ->> 'servedAt') stored,
+      followUpDate text as (data ->> 'followUpDate') stored,
+      data text not null
+    );
+CREATE INDEX servicesByReferral on services (referralId);
+CREATE INDEX servicesByServedAt on services (servedAt);
+CREATE INDEX servicesByFollowUpDate on services (followUpDate);
+CREATE TABLE escalations (
+      id text primary key,
+      referralId text as (data ->> 'referralId') stored,
+      data text not null
+    );
+CREATE INDEX escalationsByReferral on escalations (referralId);
+CREATE TABLE meetings (
+      id text primary key,
+      mhvId text as (data ->> 'mhvId') stored,
+      status text as (data ->> 'status') stored,
+      date text as (data ->> 'date') stored,
+      data text not null
+    );
+CREATE INDEX meetingsByStatus on meetings (status, date);
+CREATE INDEX meetingsByDate on meetings (date, mhvId, status);
+CREATE TABLE incomeEntries (
+      id text primary key,
+      mhvId text as (data ->> 'mhvId') stored,
+      status text as (data ->> 'status') stored,
+      date text as (data ->> 'date') stored,
+      data text not null
+    );
+CREATE INDEX incomeEntriesByDate on incomeEntries (date);
+CREATE TABLE serverCopies (
+      collection text not null,
+      id text not null,
+      data text,
+      primary key (collection, id)
+    );
+CREATE TABLE staleRecords (
+      collection text not null,
+      id text not null,
+      primary key (collection, id)
+    );
+CREATE TABLE outbox (
+      sequence integer primary key autoincrement,
+      id text not null unique,
+      sourceKey text not null,
+      authorId text not null,
+      state text not null default 'queued'
+        check (state in ('queued', 'refused', 'applied', 'conflict')),
+      attempts integer not null default 0,
+      lastAttemptAt real,
+      error text,
+      isReleased integer not null default 0,
+      isReviewed integer not null default 0,
+      confirmedAt text,
+      change text not null,
+      conflictRecord text
+    );
+CREATE INDEX outboxByState on outbox (state);
+CREATE TABLE syncState (
+      since text,
+      seen text,
+      lastSyncAt text,
+      isHistoryComplete integer not null default 0
+    );
+CREATE TABLE drafts (
+      providerId text not null,
+      referralId text not null,
+      entity text not null,
+      data text not null,
+      primary key (providerId, referralId, entity)
+    );
+insert into clinics (id, data) values ('clinic-1', '{"id":"clinic-1","name":"বানিয়াপাড়া কমিউনিটি ক্লিনিক","union":"চরপাড়া","upazila":"সদর","uhcName":"সদর উপজেলা স্বাস্থ্য কমপ্লেক্স"}');
+insert into incentiveRates (position, data) values (0, '{"sourceType":"referral","amountBdt":50,"effectiveFrom":"2020-01-01"}');
+insert into incentiveRates (position, data) values (1, '{"sourceType":"meeting","amountBdt":100,"effectiveFrom":"2020-01-01"}');
+insert into providers (id, data) values ('provider-1', '{"id":"provider-1","name":"নাসরিন আক্তার"}');
+insert into providers (id, data) values ('provider-2', '{"id":"provider-2","name":"কামাল হোসেন"}');
+insert into mhvs (id, data) values ('mhv-1', '{"id":"mhv-1","name":"সালমা বেগম","phone":"+8801300000101","clinicId":"clinic-1","villages":["পূর্বপাড়া"],"active":true}');
+insert into patients (id, data) values ('patient-1', '{"id":"patient-1","clinicId":"clinic-1","name":"রহিমা খাতুন","ageYears":26,"sex":"female","village":"পূর্বপাড়া","householdId":"HH-0412","phone":null}');
+insert into referrals (id, data) values ('referral-1', '{"id":"referral-1","patientId":"patient-1","mhvId":"mhv-1","clinicId":"clinic-1","createdAt":"2027-01-10T03:00:00.000Z","reason":"তিন দিন ধরে জ্বর","visitNotes":null,"symptoms":["জ্বর"],"vitals":{"tempC":38.5},"urgency":"routine","status":"escalated","rejectReason":null,"decidedAt":"2027-01-10T05:00:00.000Z","decidedBy":"provider-1","version":4,"updatedAt":"2027-01-10T05:00:00.000Z"}');
+insert into referrals (id, data) values ('referral-2', '{"id":"referral-2","patientId":"patient-1","mhvId":"mhv-1","clinicId":"clinic-1","createdAt":"2027-01-10T03:00:00.000Z","reason":"তিন দিন ধরে জ্বর","visitNotes":null,"symptoms":["জ্বর"],"vitals":{"tempC":38.5},"urgency":"routine","status":"rejected","rejectReason":"তথ্য মেলেনি","decidedAt":"2027-01-10T05:00:00.000Z","decidedBy":"provider-1","version":2,"updatedAt":"2027-01-10T05:00:00.000Z"}');
+insert into services (id, data) values ('dd6b2250-ca28-419a-9d4a-6e6c3d1f283b', '{"id":"dd6b2250-ca28-419a-9d4a-6e6c3d1f283b","clinicId":"clinic-1","providerId":"provider-1","applied":true,"referralId":"referral-1","complaint":"জ্বর ও গলা ব্যথা","diagnosisCode":null,"diagnosisText":"সর্দি-জ্বর","treatment":"ওষুধ দেওয়া হয়েছে","medicines":[{"name":"Paracetamol 500 mg","dose":"1+1+1","days":5}],"advice":null,"followUpDate":null,"servedAt":"2027-01-10T05:00:00.000Z"}');
+insert into escalations (id, data) values ('6bd8b434-b5be-4da7-a2e8-4cc5f4633ddf', '{"id":"6bd8b434-b5be-4da7-a2e8-4cc5f4633ddf","clinicId":"clinic-1","providerId":"provider-1","applied":true,"referralId":"referral-1","emergency":true,"reason":"শ্বাসকষ্ট বাড়ছে","provisionalDiagnosis":"নিউমোনিয়া","pretransferTreatment":null,"transportArranged":true,"createdAt":"2027-01-10T05:00:00.000Z"}');
+insert into meetings (id, data) values ('meeting-1', '{"id":"meeting-1","mhvId":"mhv-1","clinicId":"clinic-1","createdAt":"2027-01-10T03:00:00.000Z","date":"2027-01-09","village":"পূর্বপাড়া","topic":"শিশুর টিকা","attendees":12,"durationMin":45,"notes":null,"status":"approved","decisionReason":null,"decidedAt":"2027-01-10T05:00:00.000Z","decidedBy":"provider-1","decisionId":"07742b50-b032-46d2-be4f-97b6f5bf21d2","version":2}');
+insert into incomeEntries (id, data) values ('referral:referral-1', '{"id":"referral:referral-1","clinicId":"clinic-1","mhvId":"mhv-1","sourceType":"referral","sourceId":"referral-1","amountBdt":50,"status":"approved","date":"2027-01-10"}');
+insert into incomeEntries (id, data) values ('referral:referral-2', '{"id":"referral:referral-2","clinicId":"clinic-1","mhvId":"mhv-1","sourceType":"referral","sourceId":"referral-2","amountBdt":50,"status":"disapproved","date":"2027-01-10"}');
+insert into incomeEntries (id, data) values ('meeting:meeting-1', '{"id":"meeting:meeting-1","clinicId":"clinic-1","mhvId":"mhv-1","sourceType":"meeting","sourceId":"meeting-1","amountBdt":100,"status":"approved","date":"2027-01-09"}');
+insert into serverCopies (collection, id, data) values ('referrals', 'referral-1', '{"id":"referral-1","patientId":"patient-1","mhvId":"mhv-1","clinicId":"clinic-1","createdAt":"2027-01-10T03:00:00.000Z","reason":"তিন দিন ধরে জ্বর","visitNotes":null,"symptoms":["জ্বর"],"vitals":{"tempC":38.5},"urgency":"routine","status":"pending","rejectReason":null,"decidedAt":null,"decidedBy":null,"version":1,"updatedAt":"2027-01-10T03:00:00.000Z"}');
+insert into serverCopies (collection, id, data) values ('incomeEntries', 'referral:referral-1', NULL);
+insert into serverCopies (collection, id, data) values ('services', 'dd6b2250-ca28-419a-9d4a-6e6c3d1f283b', NULL);
+insert into serverCopies (collection, id, data) values ('escalations', '6bd8b434-b5be-4da7-a2e8-4cc5f4633ddf', NULL);
+insert into serverCopies (collection, id, data) values ('referrals', 'referral-2', '{"id":"referral-2","patientId":"patient-1","mhvId":"mhv-1","clinicId":"clinic-1","createdAt":"2027-01-10T03:00:00.000Z","reason":"তিন দিন ধরে জ্বর","visitNotes":null,"symptoms":["জ্বর"],"vitals":{"tempC":38.5},"urgency":"routine","status":"pending","rejectReason":null,"decidedAt":null,"decidedBy":null,"version":1,"updatedAt":"2027-01-10T03:00:00.000Z"}');
+insert into serverCopies (collection, id, data) values ('incomeEntries', 'referral:referral-2', NULL);
+insert into serverCopies (collection, id, data) values ('meetings', 'meeting-1', '{"id":"meeting-1","mhvId":"mhv-1","clinicId":"clinic-1","createdAt":"2027-01-10T03:00:00.000Z","date":"2027-01-09","village":"পূর্বপাড়া","topic":"শিশুর টিকা","attendees":12,"durationMin":45,"notes":null,"status":"pending","decisionReason":null,"decidedAt":null,"decidedBy":null,"decisionId":null,"version":1}');
+insert into serverCopies (collection, id, data) values ('incomeEntries', 'meeting:meeting-1', NULL);
+insert into outbox (sequence, id, sourceKey, authorId, state, attempts, lastAttemptAt, error, isReleased, isReviewed, confirmedAt, change, conflictRecord) values (1, '07cdf5c4-4672-4558-8ef4-c0f08ba4a61d', 'referral:referral-1', 'provider-1', 'queued', 0, NULL, NULL, 0, 0, NULL, '{"id":"07cdf5c4-4672-4558-8ef4-c0f08ba4a61d","recordId":"referral-1","baseVersion":1,"createdAt":"2027-01-10T05:00:00.000Z","entity":"referral","op":"update","payload":{"from":"pending","status":"approved"}}', NULL);
+insert into outbox (sequence, id, sourceKey, authorId, state, attempts, lastAttemptAt, error, isReleased, isReviewed, confirmedAt, change, conflictRecord) values (2, 'dd6b2250-ca28-419a-9d4a-6e6c3d1f283b', 'referral:referral-1', 'provider-1', 'queued', 0, NULL, NULL, 0, 0, NULL, '{"id":"dd6b2250-ca28-419a-9d4a-6e6c3d1f283b","recordId":"dd6b2250-ca28-419a-9d4a-6e6c3d1f283b","baseVersion":2,"createdAt":"2027-01-10T05:00:00.000Z","entity":"service","op":"create","payload":{"from":"approved","referralId":"referral-1","complaint":"জ্বর ও গলা ব্যথা","diagnosisCode":null,"diagnosisText":"সর্দি-জ্বর","treatment":"ওষুধ দেওয়া হয়েছে","medicines":[{"name":"Paracetamol 500 mg","dose":"1+1+1","days":5}],"advice":null,"followUpDate":null}}', NULL);
+insert into outbox (sequence, id, sourceKey, authorId, state, attempts, lastAttemptAt, error, isReleased, isReviewed, confirmedAt, change, conflictRecord) values (3, '6bd8b434-b5be-4da7-a2e8-4cc5f4633ddf', 'referral:referral-1', 'provider-1', 'queued', 0, NULL, NULL, 0, 0, NULL, '{"id":"6bd8b434-b5be-4da7-a2e8-4cc5f4633ddf","recordId":"6bd8b434-b5be-4da7-a2e8-4cc5f4633ddf","baseVersion":3,"createdAt":"2027-01-10T05:00:00.000Z","entity":"escalation","op":"create","payload":{"from":"served","referralId":"referral-1","emergency":true,"reason":"শ্বাসকষ্ট বাড়ছে","provisionalDiagnosis":"নিউমোনিয়া","pretransferTreatment":null,"transportArranged":true}}', NULL);
+insert into outbox (sequence, id, sourceKey, authorId, state, attempts, lastAttemptAt, error, isReleased, isReviewed, confirmedAt, change, conflictRecord) values (4, '7fc8b33e-9cdb-4037-8ca7-1b4c53ba01e2', 'referral:referral-2', 'provider-1', 'queued', 0, NULL, NULL, 0, 0, NULL, '{"id":"7fc8b33e-9cdb-4037-8ca7-1b4c53ba01e2","recordId":"referral-2","baseVersion":1,"createdAt":"2027-01-10T05:00:00.000Z","entity":"referral","op":"update","payload":{"from":"pending","status":"rejected","rejectReason":"তথ্য মেলেনি"}}', NULL);
+insert into outbox (sequence, id, sourceKey, authorId, state, attempts, lastAttemptAt, error, isReleased, isReviewed, confirmedAt, change, conflictRecord) values (5, '07742b50-b032-46d2-be4f-97b6f5bf21d2', 'meeting:meeting-1', 'provider-1', 'queued', 0, NULL, NULL, 0, 0, NULL, '{"id":"07742b50-b032-46d2-be4f-97b6f5bf21d2","recordId":"meeting-1","baseVersion":1,"createdAt":"2027-01-10T05:00:00.000Z","entity":"meeting","op":"update","payload":{"from":"pending","status":"approved"}}', NULL);
+insert into syncState (since, seen, lastSyncAt, isHistoryComplete) values ('4', '4', '2027-01-10T05:00:00.000Z', 1);
+pragma user_version = 1;

@@ -1,14 +1,20 @@
 import '../global.css';
 
-import { Stack } from 'expo-router';
+import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { AppFrame } from '../components/shell/AppFrame';
+import { SessionGate } from '../components/shell/SessionGate';
+import { createQueryClient } from '../lib/query-client';
+
+const queryClient = createQueryClient();
 
 export default function RootLayout(): ReactElement {
   return (
-    <AppFrame>
-      <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
-    </AppFrame>
+    <QueryClientProvider client={queryClient}>
+      <AppFrame>
+        <SessionGate />
+      </AppFrame>
+    </QueryClientProvider>
   );
 }

@@ -1,1 +1,4 @@
 export { default as common } from './common.json';
+export { default as shell } from './shell.json';
+export { default as auth } from './auth.json';
+export { default as sync } from './sync.json';

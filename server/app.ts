@@ -24,7 +24,7 @@ const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
 // Loose, because a mobile carrier puts many phones behind one address.
 const DEFAULT_AUTH_REQUESTS_PER_MINUTE = 300;
 // About 50 kB compressed, which a 2G link delivers in a few seconds.
-const DEFAULT_PAGE_SIZE = 800;
+const DEFAULT_PAGE_SIZE = 1000;
 const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
 
 export interface ServerOptions extends ServerContext, Senders {

@@ -70,7 +70,7 @@ export async function selectPage(
   const tableQueries = Object.entries(filters).map(
     ([table, filter]) => sql`(
       select ${sql.lit(table)} as "table", id::text, stamp, ordinal from ${sql.table(table)}
-      where clinic_id = ${clinicId} and ${range} and (${filter})
+      where clinic_id = ${clinicId} and stamp > 0 and ${range} and (${filter})
       ${order} limit ${pageSize + 1}
     )`,
   );

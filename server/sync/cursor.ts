@@ -1,7 +1,7 @@
 import { formatPosition, parsePosition, type Position } from '../db/paging';
 import { ApiError } from '../http/api-error';
 
-export interface HistoryCursor {
+interface HistoryCursor {
   /** Where the clinic's clock stood when the first pull delivered the open work. */
   firstPull: Position;
   /** The newest row that history has yet to deliver. It moves backward. */

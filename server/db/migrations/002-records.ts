@@ -1,5 +1,7 @@
 import { createSqlMigration } from './sql-migration';
 
+// Each secondary index has a predicate that is always true. Without one, a planner that lacks
+// statistics picks the index for a primary key lookup and scans all of the clinic's rows.
 export const recordsMigration = createSqlMigration(`
   create table patients (
     clinic_id record_id not null references clinics,
@@ -58,7 +60,7 @@ export const recordsMigration = createSqlMigration(`
     foreign key (clinic_id, patient_id) references patients,
     foreign key (clinic_id, mhv_id) references mhvs
   );
-  create index on referrals (clinic_id, patient_id);
+  create index on referrals (clinic_id, patient_id) where patient_id is not null;
 
   create table services (
     clinic_id record_id not null,
@@ -82,7 +84,7 @@ export const recordsMigration = createSqlMigration(`
     primary key (clinic_id, id),
     foreign key (clinic_id, referral_id) references referrals
   );
-  create index on services (clinic_id, referral_id);
+  create index on services (clinic_id, referral_id) where referral_id is not null;
 
   create table escalations (
     clinic_id record_id not null,
@@ -99,7 +101,7 @@ export const recordsMigration = createSqlMigration(`
     primary key (clinic_id, id),
     foreign key (clinic_id, referral_id) references referrals
   );
-  create index on escalations (clinic_id, referral_id);
+  create index on escalations (clinic_id, referral_id) where referral_id is not null;
 
   create table meetings (
     clinic_id record_id not null,

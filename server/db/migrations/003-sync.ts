@@ -23,7 +23,8 @@ function addStamping(table: string, triggerFunction: string): string {
 function prepareClinicTable(table: string): string {
   return `
     ${addStamping(table, 'stamp_record')}
-    create index on ${table} (clinic_id, stamp, ordinal);
+    -- Partial for the same reason as the other secondary indexes. A query repeats the predicate.
+    create index on ${table} (clinic_id, stamp, ordinal) where stamp > 0;
     create trigger forbid_key_update before update on ${table}
       for each row when ((old.clinic_id, old.id) <> (new.clinic_id, new.id))
       execute function forbid_operation('a record keeps its clinic_id and id');`;

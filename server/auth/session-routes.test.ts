@@ -160,6 +160,17 @@ describe('a token', () => {
     expect(await getPullStatus(phone)).toBe(401);
   });
 
+  test.each(['application/json', 'application/x-www-form-urlencoded'])(
+    'is revoked by a sign-out with an empty %s body',
+    async (contentType) => {
+      const { phone, token } = await fixture.createClinic();
+      const headers = { authorization: `Bearer ${token}`, 'content-type': contentType };
+      await fetch(`${fixture.testServer.apiUrl}/auth/sign-out`, { method: 'POST', headers });
+
+      expect(await getPullStatus(phone)).toBe(401);
+    },
+  );
+
   test('of a disabled provider gets 403', async () => {
     const { phone, updateProvider } = await fixture.createClinic();
     await updateProvider({ disabled: true });

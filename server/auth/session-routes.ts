@@ -8,6 +8,28 @@ import { readBearer, requireToken, TOKEN_SECURITY } from './guards';
 import { signIn } from './sign-in';
 import { revokeToken } from './tokens';
 
+const signOutRoute: FastifyPluginAsyncZod<ServerContext> = async (server, context) => {
+  // Clients label an empty body with various content types, and none may prevent the revocation.
+  server.removeAllContentTypeParsers();
+  server.addContentTypeParser('*', { parseAs: 'buffer' }, async () => undefined);
+
+  server.post(
+    '/auth/sign-out',
+    {
+      onRequest: requireToken(context),
+      schema: {
+        summary: 'Revoke the session token',
+        security: TOKEN_SECURITY,
+        response: describeResponses(z.object({})),
+      },
+    },
+    async (request) => {
+      await revokeToken(context.database, readBearer(request));
+      return {};
+    },
+  );
+};
+
 export const sessionRoutes: FastifyPluginAsyncZod<ServerContext> = async (server, context) => {
   const { database, clock } = context;
 
@@ -23,19 +45,5 @@ export const sessionRoutes: FastifyPluginAsyncZod<ServerContext> = async (server
     (request) => signIn(database, request.body, clock.now()),
   );
 
-  server.post(
-    '/auth/sign-out',
-    {
-      onRequest: requireToken(context),
-      schema: {
-        summary: 'Revoke the session token',
-        security: TOKEN_SECURITY,
-        response: describeResponses(z.object({})),
-      },
-    },
-    async (request) => {
-      await revokeToken(database, readBearer(request));
-      return {};
-    },
-  );
+  await server.register(signOutRoute, { database, clock });
 };

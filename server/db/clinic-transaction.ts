@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { DatabaseTransaction, Queryable } from './database';
 import { isAnyOf } from './expressions';
 
@@ -25,6 +27,8 @@ export function runClinicTransaction<Result>(
   write: (transaction: DatabaseTransaction) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction().execute(async (transaction) => {
+    // Otherwise a host that loses power would hold the lock until its TCP connection times out.
+    await sql`set local idle_in_transaction_session_timeout = '60s'`.execute(transaction);
     await lockClinicClocks(transaction, [clinicId]);
     return write(transaction);
   });

@@ -1,6 +1,9 @@
-import { expect, test } from 'vitest';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { parseSettings } from './settings';
+import { loadSettings, parseSettings } from './settings';
 
 const DATABASE_URL = 'postgres://localhost/shanko';
 
@@ -38,4 +41,20 @@ test.each([
   [{ LOG_LEVEL: 'loud' }, 'LOG_LEVEL: must be one of'],
 ])('%o is rejected with a message that names the setting', (environment, expectedMessage) => {
   expect(() => parseSettings({ DATABASE_URL, ...environment })).toThrow(expectedMessage);
+});
+
+test('a .env file supplies what the environment leaves unset', async () => {
+  const originalDirectory = process.cwd();
+  const directory = await mkdtemp(join(tmpdir(), 'shanko-settings-'));
+  onTestFinished(async () => {
+    process.chdir(originalDirectory);
+    vi.unstubAllEnvs();
+    await rm(directory, { recursive: true });
+  });
+  process.chdir(directory);
+  await writeFile('.env', `DATABASE_URL=${DATABASE_URL}\r\nPORT=5000\r\n`);
+  vi.stubEnv('DATABASE_URL', undefined);
+  vi.stubEnv('PORT', '6000');
+
+  expect(loadSettings()).toMatchObject({ DATABASE_URL, PORT: 6000 });
 });

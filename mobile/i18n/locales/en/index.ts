@@ -1,4 +1,5 @@
 export { default as common } from './common.json';
+export { default as decisions } from './decisions.json';
 export { default as shell } from './shell.json';
 export { default as auth } from './auth.json';
 export { default as sync } from './sync.json';

@@ -58,10 +58,10 @@ export class SimulatedPhone {
     this.app.device.onStep = () => {};
   }
 
-  /** Runs `use`, and opens the app again if it was killed meanwhile. */
-  async useApp(use: () => Promise<unknown>): Promise<void> {
+  /** Runs `task`, and opens the app again if it was killed meanwhile. */
+  async runInApp(task: () => Promise<unknown>): Promise<void> {
     try {
-      await use();
+      await task();
     } catch (error) {
       if (!(error instanceof AppKilledError)) throw error;
     }

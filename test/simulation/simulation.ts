@@ -51,7 +51,7 @@ export class Simulation {
   async restoreSessions(): Promise<void> {
     for (const phone of this.phones.filter(({ app }) => !app.isSignedIn)) {
       await this.setDisabled(phone.account.provider.id, false);
-      await phone.useApp(() => phone.signIn());
+      await phone.runInApp(() => phone.signIn());
     }
   }
 
@@ -60,19 +60,19 @@ export class Simulation {
     const { provider } = phone.account;
     const mhvSystem = this.mhvSystems.find(({ clinic }) => clinic.id === provider.clinicId);
     assert(mhvSystem);
-    const useSession = async (use: typeof actOnReferral): Promise<void> => {
-      if (phone.app.isSignedIn) await phone.useApp(() => use(phone, step));
+    const runIfSignedIn = async (task: typeof actOnReferral): Promise<void> => {
+      if (phone.app.isSignedIn) await phone.runInApp(() => task(phone, step));
     };
 
     switch (step.type) {
       case 'act_on_referral':
-        return useSession(actOnReferral);
+        return runIfSignedIn(actOnReferral);
       case 'decide_meeting':
-        return useSession(actOnMeeting);
+        return runIfSignedIn(actOnMeeting);
       case 'review_changes':
-        return useSession(reviewChanges);
+        return runIfSignedIn(reviewChanges);
       case 'sync':
-        return useSession(() => this.syncPhone(phone, step));
+        return runIfSignedIn(() => this.syncPhone(phone, step));
       case 'switch_provider':
         return this.switchProvider(step);
       case 'add_referral':
@@ -120,7 +120,7 @@ export class Simulation {
   private async switchProvider({ variantIndex }: Step): Promise<void> {
     const phone = selectItem(this.phones, SHARED_PHONE_INDEX);
     const [firstClinic, secondClinic] = this.environment.clinics;
-    await phone.useApp(async () => {
+    await phone.runInApp(async () => {
       await phone.app.signOut();
       phone.account = selectItem([...firstClinic.accounts, secondClinic.accounts[1]], variantIndex);
     });

@@ -62,6 +62,9 @@ export const MIGRATIONS: string[][] = [
     `create table incomeEntries (
       id text primary key,
       mhvId text as (data ->> 'mhvId') stored,
+      sourceType text as (data ->> 'sourceType') stored,
+      sourceId text as (data ->> 'sourceId') stored,
+      amountBdt real as (data ->> 'amountBdt') stored,
       status text as (data ->> 'status') stored,
       date text as (data ->> 'date') stored,
       data text not null

@@ -62,7 +62,10 @@ export interface LocalSchema {
   services: RecordTable<Service, 'referralId' | 'servedAt' | 'followUpDate'>;
   escalations: RecordTable<Escalation, 'referralId'>;
   meetings: RecordTable<Meeting, 'mhvId' | 'status' | 'date'>;
-  incomeEntries: RecordTable<IncomeEntry, 'mhvId' | 'status' | 'date'>;
+  incomeEntries: RecordTable<
+    IncomeEntry,
+    'mhvId' | 'sourceType' | 'sourceId' | 'amountBdt' | 'status' | 'date'
+  >;
   /** The server's copy of each record that an unsent change overwrote. Null if it has none. */
   serverCopies: { collection: RecordCollection; id: string; data: JsonText<{ id: string }> | null };
   /** Records that the server has not sent again since it was restored from a backup. */

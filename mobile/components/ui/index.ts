@@ -24,6 +24,7 @@ export * from './QueryBoundary';
 export * from './RecordStatusPill';
 export * from './Screen';
 export * from './ScreenHeader';
+export * from './ScreenList';
 export * from './SearchField';
 export * from './SectionHeader';
 export * from './Select';

@@ -74,3 +74,13 @@ it.each([
 ])('rounds the time since %s down', (time, expected) => {
   expect(bangla.formatTimeSince(time, NOW)).toBe(expected);
 });
+
+describe('formatPhone', () => {
+  it.each([
+    ['+8801300000101', '০১৩০০-০০০১০১'],
+    ['01300000101', '০১৩০০-০০০১০১'],
+    ['+919800000000', '+৯১৯৮০০০০০০০০'],
+  ])('formats %s as %s', (phone, expected) => {
+    expect(createFormatter('bn').formatPhone(phone)).toBe(expected);
+  });
+});

@@ -28,6 +28,8 @@ export interface Formatter {
   formatTaka: (amountBdt: number) => string;
   /** Converts the digits of a text, such as a phone number, without grouping them. */
   formatDigits: (text: string) => string;
+  /** 01300-000101. A number that is not a Bangladeshi mobile number keeps its form. */
+  formatPhone: (phone: string) => string;
   /** 08:35 */
   formatTime: (time: Instant) => string;
   /** 21 January 2027 */
@@ -49,6 +51,7 @@ export interface Formatter {
 }
 
 const DATE_LOCALES = { bn, en: enUS };
+const MOBILE_NUMBER = /^(?:\+88)?(01\d{3})(\d{6})$/;
 
 export function createFormatter(language: Language): Formatter {
   const t = i18n.getFixedT(language);
@@ -90,6 +93,7 @@ export function createFormatter(language: Language): Formatter {
     formatNumber: (value, fractionDigits) => formatNumber(value, language, fractionDigits),
     formatTaka,
     formatDigits: (text) => localizeDigits(text, language),
+    formatPhone: (phone) => localizeDigits(phone.replace(MOBILE_NUMBER, '$1-$2'), language),
     formatTime: (time) => formatInstant(time, 'HH:mm'),
     formatDate: (date) => formatCalendarDate(date, 'd MMMM yyyy'),
     formatShortDate: (date) => formatCalendarDate(date, 'd MMM'),

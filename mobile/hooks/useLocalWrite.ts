@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useRef, useState } from 'react';
 
 import { useClinicServices } from '../contexts/ClinicServicesContext';
@@ -10,6 +11,11 @@ export interface LocalWrite<Input, Result> {
   submit(input: Input, onSaved?: (result: Result) => void): Promise<void>;
   /** The last failure, or null. Show it with WriteErrorNotice. */
   error: unknown;
+}
+
+function playSavedHaptic(): void {
+  // A device that cannot vibrate has still saved the record.
+  impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
 }
 
 /** Runs a service that writes to the phone's database, then refreshes the screen and syncs. */
@@ -28,6 +34,7 @@ export function useLocalWrite<Input, Result>(
     setError(null);
     try {
       const result = await write(context, input);
+      playSavedHaptic();
       onSaved?.(result);
       // The screen reads first, since a sync would queue its statements ahead of them.
       await invalidateLocalQueries(queryClient);

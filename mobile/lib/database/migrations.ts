@@ -32,7 +32,7 @@ export const MIGRATIONS: string[][] = [
       data text not null
     )`,
     `create index referralsByStatus on referrals (status, urgency desc, createdAt)`,
-    `create index referralsByPatient on referrals (patientId, status)`,
+    `create index referralsByPatient on referrals (patientId, status, urgency, createdAt)`,
     `create index referralsByCreatedAt on referrals (createdAt, mhvId, status)`,
     `create table services (
       id text primary key,
@@ -70,6 +70,19 @@ export const MIGRATIONS: string[][] = [
       data text not null
     )`,
     `create index incomeEntriesByDate on incomeEntries (date)`,
+    `create table nameWords (word text primary key) without rowid`,
+    `create table patientTerms (
+      kind text not null,
+      term text not null,
+      patientId text not null,
+      primary key (kind, term, patientId)
+    ) without rowid`,
+    `create index patientTermsByPatient on patientTerms (patientId)`,
+    `create table referralTerms (
+      term text not null,
+      referralId text not null,
+      primary key (term, referralId)
+    ) without rowid`,
     `create table serverCopies (
       collection text not null,
       id text not null,

@@ -66,6 +66,10 @@ export interface LocalSchema {
     IncomeEntry,
     'mhvId' | 'sourceType' | 'sourceId' | 'amountBdt' | 'status' | 'date'
   >;
+  /** The search index: the distinct words of patients' names, and the terms that find a record. */
+  nameWords: { word: string };
+  patientTerms: { kind: 'name' | 'id'; term: string; patientId: string };
+  referralTerms: { term: string; referralId: string };
   /** The server's copy of each record that an unsent change overwrote. Null if it has none. */
   serverCopies: { collection: RecordCollection; id: string; data: JsonText<{ id: string }> | null };
   /** Records that the server has not sent again since it was restored from a backup. */

@@ -1,8 +1,9 @@
-import { getSourceKey, type PullResponse } from '@shanko/domain';
+import { getSourceKey, type PullResponse, type RecordSet } from '@shanko/domain';
 
 import { encodeJson, toSqlList } from '../../lib/database/json';
 import type { LocalDatabase } from '../../lib/database/schema';
 import type { ClinicContext } from '../dependencies';
+import { updateSearchIndex } from '../search/search-index';
 import { listRates, replaceRates } from '../store/rates';
 import { upsertRecords, type RecordsByTable } from '../store/records';
 import {
@@ -57,6 +58,7 @@ async function storePage(
 
   await rebaseLocalChanges(transaction, async () => {
     await upsertRecords(transaction, records);
+    await updateSearchIndex(transaction, records);
     await replaceRates(transaction, rates);
     await requeuePrematureChanges(transaction, records);
     if (confirmsChanges) await confirmAnsweredChanges(transaction, page.serverTime);
@@ -66,7 +68,10 @@ async function storePage(
   return true;
 }
 
-function selectClinicRecords(page: PullResponse, clinicId: string): RecordsByTable {
+function selectClinicRecords(
+  page: PullResponse,
+  clinicId: string,
+): RecordsByTable & Partial<RecordSet> {
   const isOwnRecord = (record: { clinicId: string }): boolean => record.clinicId === clinicId;
   return {
     clinics: page.clinic?.id === clinicId ? [page.clinic] : [],

@@ -26,7 +26,7 @@ CREATE TABLE referrals (
       data text not null
     );
 CREATE INDEX referralsByStatus on referrals (status, urgency desc, createdAt);
-CREATE INDEX referralsByPatient on referrals (patientId, status);
+CREATE INDEX referralsByPatient on referrals (patientId, status, urgency, createdAt);
 CREATE INDEX referralsByCreatedAt on referrals (createdAt, mhvId, status);
 CREATE TABLE services (
       id text primary key,
@@ -64,6 +64,19 @@ CREATE TABLE incomeEntries (
       data text not null
     );
 CREATE INDEX incomeEntriesByDate on incomeEntries (date);
+CREATE TABLE nameWords (word text primary key) without rowid;
+CREATE TABLE patientTerms (
+      kind text not null,
+      term text not null,
+      patientId text not null,
+      primary key (kind, term, patientId)
+    ) without rowid;
+CREATE INDEX patientTermsByPatient on patientTerms (patientId);
+CREATE TABLE referralTerms (
+      term text not null,
+      referralId text not null,
+      primary key (term, referralId)
+    ) without rowid;
 CREATE TABLE serverCopies (
       collection text not null,
       id text not null,
@@ -114,24 +127,37 @@ insert into mhvs (id, data) values ('mhv-1', '{"id":"mhv-1","name":"সালম
 insert into patients (id, data) values ('patient-1', '{"id":"patient-1","clinicId":"clinic-1","name":"রহিমা খাতুন","ageYears":26,"sex":"female","village":"পূর্বপাড়া","householdId":"HH-0412","phone":null}');
 insert into referrals (id, data) values ('referral-1', '{"id":"referral-1","patientId":"patient-1","mhvId":"mhv-1","clinicId":"clinic-1","createdAt":"2027-01-10T03:00:00.000Z","reason":"তিন দিন ধরে জ্বর","visitNotes":null,"symptoms":["জ্বর"],"vitals":{"tempC":38.5},"urgency":"routine","status":"escalated","rejectReason":null,"decidedAt":"2027-01-10T05:00:00.000Z","decidedBy":"provider-1","version":4,"updatedAt":"2027-01-10T05:00:00.000Z"}');
 insert into referrals (id, data) values ('referral-2', '{"id":"referral-2","patientId":"patient-1","mhvId":"mhv-1","clinicId":"clinic-1","createdAt":"2027-01-10T03:00:00.000Z","reason":"তিন দিন ধরে জ্বর","visitNotes":null,"symptoms":["জ্বর"],"vitals":{"tempC":38.5},"urgency":"routine","status":"rejected","rejectReason":"তথ্য মেলেনি","decidedAt":"2027-01-10T05:00:00.000Z","decidedBy":"provider-1","version":2,"updatedAt":"2027-01-10T05:00:00.000Z"}');
-insert into services (id, data) values ('71f8a7ed-d36b-4369-a18c-69cc5f37a9e2', '{"id":"71f8a7ed-d36b-4369-a18c-69cc5f37a9e2","clinicId":"clinic-1","providerId":"provider-1","applied":true,"referralId":"referral-1","complaint":"জ্বর ও গলা ব্যথা","diagnosisCode":null,"diagnosisText":"সর্দি-জ্বর","treatment":"ওষুধ দেওয়া হয়েছে","medicines":[{"name":"Paracetamol 500 mg","dose":"1+1+1","days":5}],"advice":null,"followUpDate":null,"servedAt":"2027-01-10T05:00:00.000Z"}');
-insert into escalations (id, data) values ('0f7dc8db-8ff1-4f1f-8d9f-cb3f1385bddf', '{"id":"0f7dc8db-8ff1-4f1f-8d9f-cb3f1385bddf","clinicId":"clinic-1","providerId":"provider-1","applied":true,"referralId":"referral-1","emergency":true,"reason":"শ্বাসকষ্ট বাড়ছে","provisionalDiagnosis":"নিউমোনিয়া","pretransferTreatment":null,"transportArranged":true,"createdAt":"2027-01-10T05:00:00.000Z"}');
-insert into meetings (id, data) values ('meeting-1', '{"id":"meeting-1","mhvId":"mhv-1","clinicId":"clinic-1","createdAt":"2027-01-10T03:00:00.000Z","date":"2027-01-09","village":"পূর্বপাড়া","topic":"শিশুর টিকা","attendees":12,"durationMin":45,"notes":null,"status":"approved","decisionReason":null,"decidedAt":"2027-01-10T05:00:00.000Z","decidedBy":"provider-1","decisionId":"3051cb42-1bbc-4ec5-a598-1cd253756c6e","version":2}');
+insert into services (id, data) values ('983d6c13-73ec-4569-8447-08aef450ebc9', '{"id":"983d6c13-73ec-4569-8447-08aef450ebc9","clinicId":"clinic-1","providerId":"provider-1","applied":true,"referralId":"referral-1","complaint":"জ্বর ও গলা ব্যথা","diagnosisCode":null,"diagnosisText":"সর্দি-জ্বর","treatment":"ওষুধ দেওয়া হয়েছে","medicines":[{"name":"Paracetamol 500 mg","dose":"1+1+1","days":5}],"advice":null,"followUpDate":null,"servedAt":"2027-01-10T05:00:00.000Z"}');
+insert into escalations (id, data) values ('37e97323-538c-4388-bbb3-169b7296b41e', '{"id":"37e97323-538c-4388-bbb3-169b7296b41e","clinicId":"clinic-1","providerId":"provider-1","applied":true,"referralId":"referral-1","emergency":true,"reason":"শ্বাসকষ্ট বাড়ছে","provisionalDiagnosis":"নিউমোনিয়া","pretransferTreatment":null,"transportArranged":true,"createdAt":"2027-01-10T05:00:00.000Z"}');
+insert into meetings (id, data) values ('meeting-1', '{"id":"meeting-1","mhvId":"mhv-1","clinicId":"clinic-1","createdAt":"2027-01-10T03:00:00.000Z","date":"2027-01-09","village":"পূর্বপাড়া","topic":"শিশুর টিকা","attendees":12,"durationMin":45,"notes":null,"status":"approved","decisionReason":null,"decidedAt":"2027-01-10T05:00:00.000Z","decidedBy":"provider-1","decisionId":"1a7811eb-8ab9-45d0-a8be-92deba815234","version":2}');
 insert into incomeEntries (id, data) values ('referral:referral-1', '{"id":"referral:referral-1","clinicId":"clinic-1","mhvId":"mhv-1","sourceType":"referral","sourceId":"referral-1","amountBdt":50,"status":"approved","date":"2027-01-10"}');
 insert into incomeEntries (id, data) values ('referral:referral-2', '{"id":"referral:referral-2","clinicId":"clinic-1","mhvId":"mhv-1","sourceType":"referral","sourceId":"referral-2","amountBdt":50,"status":"disapproved","date":"2027-01-10"}');
 insert into incomeEntries (id, data) values ('meeting:meeting-1', '{"id":"meeting:meeting-1","clinicId":"clinic-1","mhvId":"mhv-1","sourceType":"meeting","sourceId":"meeting-1","amountBdt":100,"status":"approved","date":"2027-01-09"}');
+insert into nameWords (word) values ('খাতুন');
+insert into nameWords (word) values ('রহিমা');
+insert into patientTerms (kind, term, patientId) values ('id', '0412', 'patient-1');
+insert into patientTerms (kind, term, patientId) values ('id', '1', 'patient-1');
+insert into patientTerms (kind, term, patientId) values ('id', '412', 'patient-1');
+insert into patientTerms (kind, term, patientId) values ('id', 'hh0412', 'patient-1');
+insert into patientTerms (kind, term, patientId) values ('id', 'patient1', 'patient-1');
+insert into patientTerms (kind, term, patientId) values ('name', 'খাতুন', 'patient-1');
+insert into patientTerms (kind, term, patientId) values ('name', 'রহিমা', 'patient-1');
+insert into referralTerms (term, referralId) values ('1', 'referral-1');
+insert into referralTerms (term, referralId) values ('2', 'referral-2');
+insert into referralTerms (term, referralId) values ('ferral1', 'referral-1');
+insert into referralTerms (term, referralId) values ('ferral2', 'referral-2');
 insert into serverCopies (collection, id, data) values ('referrals', 'referral-1', '{"id":"referral-1","patientId":"patient-1","mhvId":"mhv-1","clinicId":"clinic-1","createdAt":"2027-01-10T03:00:00.000Z","reason":"তিন দিন ধরে জ্বর","visitNotes":null,"symptoms":["জ্বর"],"vitals":{"tempC":38.5},"urgency":"routine","status":"pending","rejectReason":null,"decidedAt":null,"decidedBy":null,"version":1,"updatedAt":"2027-01-10T03:00:00.000Z"}');
 insert into serverCopies (collection, id, data) values ('incomeEntries', 'referral:referral-1', NULL);
-insert into serverCopies (collection, id, data) values ('services', '71f8a7ed-d36b-4369-a18c-69cc5f37a9e2', NULL);
-insert into serverCopies (collection, id, data) values ('escalations', '0f7dc8db-8ff1-4f1f-8d9f-cb3f1385bddf', NULL);
+insert into serverCopies (collection, id, data) values ('services', '983d6c13-73ec-4569-8447-08aef450ebc9', NULL);
+insert into serverCopies (collection, id, data) values ('escalations', '37e97323-538c-4388-bbb3-169b7296b41e', NULL);
 insert into serverCopies (collection, id, data) values ('referrals', 'referral-2', '{"id":"referral-2","patientId":"patient-1","mhvId":"mhv-1","clinicId":"clinic-1","createdAt":"2027-01-10T03:00:00.000Z","reason":"তিন দিন ধরে জ্বর","visitNotes":null,"symptoms":["জ্বর"],"vitals":{"tempC":38.5},"urgency":"routine","status":"pending","rejectReason":null,"decidedAt":null,"decidedBy":null,"version":1,"updatedAt":"2027-01-10T03:00:00.000Z"}');
 insert into serverCopies (collection, id, data) values ('incomeEntries', 'referral:referral-2', NULL);
 insert into serverCopies (collection, id, data) values ('meetings', 'meeting-1', '{"id":"meeting-1","mhvId":"mhv-1","clinicId":"clinic-1","createdAt":"2027-01-10T03:00:00.000Z","date":"2027-01-09","village":"পূর্বপাড়া","topic":"শিশুর টিকা","attendees":12,"durationMin":45,"notes":null,"status":"pending","decisionReason":null,"decidedAt":null,"decidedBy":null,"decisionId":null,"version":1}');
 insert into serverCopies (collection, id, data) values ('incomeEntries', 'meeting:meeting-1', NULL);
-insert into outbox (sequence, id, sourceKey, authorId, state, attempts, lastAttemptAt, error, isReleased, isReviewed, confirmedAt, change, conflictRecord) values (1, '2755a7d6-49a1-4f52-95b5-60d16eb07572', 'referral:referral-1', 'provider-1', 'queued', 0, NULL, NULL, 0, 0, NULL, '{"id":"2755a7d6-49a1-4f52-95b5-60d16eb07572","recordId":"referral-1","baseVersion":1,"createdAt":"2027-01-10T05:00:00.000Z","entity":"referral","op":"update","payload":{"from":"pending","status":"approved"}}', NULL);
-insert into outbox (sequence, id, sourceKey, authorId, state, attempts, lastAttemptAt, error, isReleased, isReviewed, confirmedAt, change, conflictRecord) values (2, '71f8a7ed-d36b-4369-a18c-69cc5f37a9e2', 'referral:referral-1', 'provider-1', 'queued', 0, NULL, NULL, 0, 0, NULL, '{"id":"71f8a7ed-d36b-4369-a18c-69cc5f37a9e2","recordId":"71f8a7ed-d36b-4369-a18c-69cc5f37a9e2","baseVersion":2,"createdAt":"2027-01-10T05:00:00.000Z","entity":"service","op":"create","payload":{"from":"approved","referralId":"referral-1","complaint":"জ্বর ও গলা ব্যথা","diagnosisCode":null,"diagnosisText":"সর্দি-জ্বর","treatment":"ওষুধ দেওয়া হয়েছে","medicines":[{"name":"Paracetamol 500 mg","dose":"1+1+1","days":5}],"advice":null,"followUpDate":null}}', NULL);
-insert into outbox (sequence, id, sourceKey, authorId, state, attempts, lastAttemptAt, error, isReleased, isReviewed, confirmedAt, change, conflictRecord) values (3, '0f7dc8db-8ff1-4f1f-8d9f-cb3f1385bddf', 'referral:referral-1', 'provider-1', 'queued', 0, NULL, NULL, 0, 0, NULL, '{"id":"0f7dc8db-8ff1-4f1f-8d9f-cb3f1385bddf","recordId":"0f7dc8db-8ff1-4f1f-8d9f-cb3f1385bddf","baseVersion":3,"createdAt":"2027-01-10T05:00:00.000Z","entity":"escalation","op":"create","payload":{"from":"served","referralId":"referral-1","emergency":true,"reason":"শ্বাসকষ্ট বাড়ছে","provisionalDiagnosis":"নিউমোনিয়া","pretransferTreatment":null,"transportArranged":true}}', NULL);
-insert into outbox (sequence, id, sourceKey, authorId, state, attempts, lastAttemptAt, error, isReleased, isReviewed, confirmedAt, change, conflictRecord) values (4, 'c5cd59b8-9e15-412b-bd38-e4fce2a4265a', 'referral:referral-2', 'provider-1', 'queued', 0, NULL, NULL, 0, 0, NULL, '{"id":"c5cd59b8-9e15-412b-bd38-e4fce2a4265a","recordId":"referral-2","baseVersion":1,"createdAt":"2027-01-10T05:00:00.000Z","entity":"referral","op":"update","payload":{"from":"pending","status":"rejected","rejectReason":"তথ্য মেলেনি"}}', NULL);
-insert into outbox (sequence, id, sourceKey, authorId, state, attempts, lastAttemptAt, error, isReleased, isReviewed, confirmedAt, change, conflictRecord) values (5, '3051cb42-1bbc-4ec5-a598-1cd253756c6e', 'meeting:meeting-1', 'provider-1', 'queued', 0, NULL, NULL, 0, 0, NULL, '{"id":"3051cb42-1bbc-4ec5-a598-1cd253756c6e","recordId":"meeting-1","baseVersion":1,"createdAt":"2027-01-10T05:00:00.000Z","entity":"meeting","op":"update","payload":{"from":"pending","status":"approved"}}', NULL);
+insert into outbox (sequence, id, sourceKey, authorId, state, attempts, lastAttemptAt, error, isReleased, isReviewed, confirmedAt, change, conflictRecord) values (1, '6458efc0-a4c4-404c-9477-f20bed5a7d71', 'referral:referral-1', 'provider-1', 'queued', 0, NULL, NULL, 0, 0, NULL, '{"id":"6458efc0-a4c4-404c-9477-f20bed5a7d71","recordId":"referral-1","baseVersion":1,"createdAt":"2027-01-10T05:00:00.000Z","entity":"referral","op":"update","payload":{"from":"pending","status":"approved"}}', NULL);
+insert into outbox (sequence, id, sourceKey, authorId, state, attempts, lastAttemptAt, error, isReleased, isReviewed, confirmedAt, change, conflictRecord) values (2, '983d6c13-73ec-4569-8447-08aef450ebc9', 'referral:referral-1', 'provider-1', 'queued', 0, NULL, NULL, 0, 0, NULL, '{"id":"983d6c13-73ec-4569-8447-08aef450ebc9","recordId":"983d6c13-73ec-4569-8447-08aef450ebc9","baseVersion":2,"createdAt":"2027-01-10T05:00:00.000Z","entity":"service","op":"create","payload":{"from":"approved","referralId":"referral-1","complaint":"জ্বর ও গলা ব্যথা","diagnosisCode":null,"diagnosisText":"সর্দি-জ্বর","treatment":"ওষুধ দেওয়া হয়েছে","medicines":[{"name":"Paracetamol 500 mg","dose":"1+1+1","days":5}],"advice":null,"followUpDate":null}}', NULL);
+insert into outbox (sequence, id, sourceKey, authorId, state, attempts, lastAttemptAt, error, isReleased, isReviewed, confirmedAt, change, conflictRecord) values (3, '37e97323-538c-4388-bbb3-169b7296b41e', 'referral:referral-1', 'provider-1', 'queued', 0, NULL, NULL, 0, 0, NULL, '{"id":"37e97323-538c-4388-bbb3-169b7296b41e","recordId":"37e97323-538c-4388-bbb3-169b7296b41e","baseVersion":3,"createdAt":"2027-01-10T05:00:00.000Z","entity":"escalation","op":"create","payload":{"from":"served","referralId":"referral-1","emergency":true,"reason":"শ্বাসকষ্ট বাড়ছে","provisionalDiagnosis":"নিউমোনিয়া","pretransferTreatment":null,"transportArranged":true}}', NULL);
+insert into outbox (sequence, id, sourceKey, authorId, state, attempts, lastAttemptAt, error, isReleased, isReviewed, confirmedAt, change, conflictRecord) values (4, 'fb5a8fd7-4b8a-4791-875a-f84507afbfb3', 'referral:referral-2', 'provider-1', 'queued', 0, NULL, NULL, 0, 0, NULL, '{"id":"fb5a8fd7-4b8a-4791-875a-f84507afbfb3","recordId":"referral-2","baseVersion":1,"createdAt":"2027-01-10T05:00:00.000Z","entity":"referral","op":"update","payload":{"from":"pending","status":"rejected","rejectReason":"তথ্য মেলেনি"}}', NULL);
+insert into outbox (sequence, id, sourceKey, authorId, state, attempts, lastAttemptAt, error, isReleased, isReviewed, confirmedAt, change, conflictRecord) values (5, '1a7811eb-8ab9-45d0-a8be-92deba815234', 'meeting:meeting-1', 'provider-1', 'queued', 0, NULL, NULL, 0, 0, NULL, '{"id":"1a7811eb-8ab9-45d0-a8be-92deba815234","recordId":"meeting-1","baseVersion":1,"createdAt":"2027-01-10T05:00:00.000Z","entity":"meeting","op":"update","payload":{"from":"pending","status":"approved"}}', NULL);
 insert into syncState (since, seen, lastSyncAt, isHistoryComplete) values ('4', '4', '2027-01-10T05:00:00.000Z', 1);
 pragma user_version = 1;

@@ -15,7 +15,7 @@ import {
   type AuthState,
   type SignOutReason,
 } from '../services/session';
-import { useSyncStore } from '../stores/sync-store';
+import { setOnlineState } from '../stores/sync-store';
 import { refreshTimeStore, useTimeStore } from '../stores/time-store';
 import { createDeviceDependencies } from './device-dependencies';
 
@@ -47,10 +47,7 @@ function useDeviceSubscriptions(clock: Clock): void {
     return () => clearInterval(timer);
   }, [clock]);
   useEffect(() => subscribeToForeground(() => refreshTimeStore(clock)), [clock]);
-  useEffect(
-    () => subscribeToNetwork(getServerUrl(), (isOnline) => useSyncStore.setState({ isOnline })),
-    [],
-  );
+  useEffect(() => subscribeToNetwork(getServerUrl(), setOnlineState), []);
 }
 
 interface SessionProviderProps {
@@ -75,7 +72,15 @@ export function SessionProvider({ startup, children }: SessionProviderProps): Re
         setStoredState(signedInState);
       },
       async signOut(reason) {
-        if (session) setStoredState(await signOut(dependencies, session, reason));
+        if (!session) return;
+        try {
+          setStoredState(await signOut(dependencies, session, reason));
+        } catch (storageError) {
+          // A restart would undo this sign-out, so the provider must see that it failed.
+          if (reason === 'requested') throw storageError;
+          // The server refuses the stored token again at the first sync after a restart.
+          setStoredState(createSignedOutState(session, reason));
+        }
       },
     }),
     [dependencies, isExpired, session, storedState],

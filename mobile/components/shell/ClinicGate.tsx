@@ -5,7 +5,8 @@ import { ClinicServicesProvider } from '../../contexts/ClinicServicesContext';
 import { useClinicDatabase } from '../../hooks/useClinicDatabase';
 import { useSyncTriggers } from '../../hooks/useSyncTriggers';
 import type { Session } from '../../services/session';
-import { QueryBoundary } from '../ui';
+import { SyncToasts } from '../sync/SyncToasts';
+import { DatabaseErrorScreen } from './DatabaseErrorScreen';
 
 function SyncTriggers(): null {
   useSyncTriggers();
@@ -18,17 +19,21 @@ interface ClinicGateProps {
 }
 
 /** Opens the clinic's database and starts syncing before it shows `children`. */
-export function ClinicGate({ session, children }: ClinicGateProps): ReactElement {
-  const databaseQuery = useClinicDatabase(session.clinic.id);
+export function ClinicGate({ session, children }: ClinicGateProps): ReactElement | null {
+  const { clinic, provider } = session;
+  const { data: database, isError, refetch } = useClinicDatabase(clinic.id);
+  if (isError) return <DatabaseErrorScreen onRetry={() => void refetch()} />;
+  if (!database) return null;
   return (
-    <QueryBoundary query={databaseQuery} skeleton={null}>
-      {(database) => (
-        <ClinicServicesProvider key={session.provider.id} session={session} database={database}>
-          <SyncTriggers />
-          {/* Sheets render at the nearest host, and theirs must be inside the provider. */}
-          <Portal.Host>{children}</Portal.Host>
-        </ClinicServicesProvider>
-      )}
-    </QueryBoundary>
+    <ClinicServicesProvider
+      key={`${clinic.id}/${provider.id}`}
+      session={session}
+      database={database}
+    >
+      <SyncTriggers />
+      <SyncToasts />
+      {/* Sheets render at the nearest host, and theirs must be inside the provider. */}
+      <Portal.Host>{children}</Portal.Host>
+    </ClinicServicesProvider>
   );
 }

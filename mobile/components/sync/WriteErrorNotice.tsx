@@ -5,9 +5,11 @@ import { isDiskFullError } from '../../lib/database/sqlite-driver';
 import { ActionBlockedError } from '../../services/sync/submit-change';
 import { Notice } from '../ui';
 
-function getWriteErrorKey(error: unknown): 'diskFull' | 'blocked' | 'unexpected' {
-  if (isDiskFullError(error)) return 'diskFull';
-  return error instanceof ActionBlockedError ? 'blocked' : 'unexpected';
+type WriteErrorKind = ActionBlockedError['code'] | 'disk_full' | 'unexpected';
+
+function getWriteErrorKind(error: unknown): WriteErrorKind {
+  if (error instanceof ActionBlockedError) return error.code;
+  return isDiskFullError(error) ? 'disk_full' : 'unexpected';
 }
 
 export function WriteErrorNotice({ error }: { error: unknown }): ReactElement | null {
@@ -17,7 +19,7 @@ export function WriteErrorNotice({ error }: { error: unknown }): ReactElement | 
     <Notice
       tone="danger"
       title={t('writeError.title')}
-      text={t(`writeError.${getWriteErrorKey(error)}`)}
+      text={t(`writeError.${getWriteErrorKind(error)}`)}
     />
   );
 }

@@ -27,7 +27,7 @@ export async function submitSignInForm(
   language: Language = 'bn',
 ): Promise<void> {
   const labels = LABELS[language];
-  await page.getByRole('button', { name: labels.language, exact: true }).click();
+  await page.getByText(labels.language, { exact: true }).click();
   await page
     .getByRole('textbox', { name: labels.identifier, exact: true })
     .fill(account.provider.phone);

@@ -1,0 +1,13 @@
+import { Platform } from 'react-native';
+
+export const IS_BROWSER = Platform.OS === 'web';
+
+export function setPageMetadata(title: string, languageCode: string): void {
+  if (!IS_BROWSER) return;
+  document.title = title;
+  document.documentElement.lang = languageCode;
+}
+
+export function reloadPage(): void {
+  window.location.reload();
+}

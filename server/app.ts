@@ -10,7 +10,7 @@ import type { ServerContext } from './context';
 import { RateLimitError } from './http/api-error';
 import { handleError, handleUnknownRoute } from './http/error-handler';
 import { healthRoutes } from './http/health-routes';
-import { createLoggerOptions, type LoggerOptions } from './http/logging';
+import { createLogController, createLoggerOptions, type LoggerOptions } from './http/logging';
 import { registerOpenApi } from './http/openapi';
 import { registerTransport, type CorsOrigins } from './http/transport';
 import { compileValidator } from './http/validation';
@@ -44,6 +44,7 @@ export interface ServerOptions extends ServerContext, Senders {
 export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
   const server = Fastify({
     logger: createLoggerOptions(options.logger),
+    logController: createLogController(),
     trustProxy: options.trustProxy,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -9,7 +9,6 @@ export const healthRoutes: FastifyPluginAsyncZod<ServerContext> = async (server,
   server.get(
     '/health',
     {
-      logLevel: 'warn',
       schema: {
         summary: 'Check the server and its database',
         response: describeResponses(z.object({ status: z.literal('ok') })),

@@ -1,9 +1,17 @@
-import type { FastifyError, FastifyLoggerOptions, FastifyServerOptions } from 'fastify';
+import { API_PREFIX } from '@shanko/domain';
+import {
+  LogController,
+  type FastifyError,
+  type FastifyLoggerOptions,
+  type FastifyServerOptions,
+} from 'fastify';
 import pg from 'pg';
 
 import { isDatabaseUnavailable } from '../db/errors';
 
 export type LoggerOptions = Pick<FastifyLoggerOptions, 'level' | 'stream'>;
+
+const POLLED_ROUTES = new Set(['/health', `${API_PREFIX}/sync/pull`]);
 
 type LoggedError = { type: string; message: string; stack: string; [field: string]: unknown };
 
@@ -32,4 +40,11 @@ export function createLoggerOptions(options?: LoggerOptions): FastifyServerOptio
       err: serializeError,
     },
   };
+}
+
+/** Every phone polls `POLLED_ROUTES` all day, so only their server errors are logged. */
+export function createLogController(): LogController {
+  return new LogController({
+    disableRequestLogging: (request) => POLLED_ROUTES.has(request.routeOptions.url ?? ''),
+  });
 }

@@ -8,6 +8,7 @@ import { passwordRoutes } from './auth/password-routes';
 import { sessionRoutes } from './auth/session-routes';
 import type { ServerContext } from './context';
 import { RateLimitError } from './http/api-error';
+import { drainConnectionsOnClose } from './http/drain-connections';
 import { handleError, handleUnknownRoute } from './http/error-handler';
 import { healthRoutes } from './http/health-routes';
 import { createLogController, createLoggerOptions, type LoggerOptions } from './http/logging';
@@ -80,5 +81,6 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
 
   registerRealtime(server, options);
   scheduleExpiryCleanup(server, options);
+  drainConnectionsOnClose(server);
   return server;
 }

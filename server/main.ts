@@ -11,7 +11,6 @@ import { loadSettings } from './settings';
 
 // A phone that lost its signal never acknowledges a close, and would delay the exit by minutes.
 const SHUTDOWN_TIMEOUT_MS = 8000;
-const IDLE_CHECK_INTERVAL_MS = 100;
 
 async function runServer(): Promise<void> {
   const settings = loadSettings();
@@ -37,8 +36,6 @@ async function runServer(): Promise<void> {
   await stopSignal;
   server.log.info('shutting down');
   setTimeout(() => process.exit(0), SHUTDOWN_TIMEOUT_MS).unref();
-  // A connection whose request is still running becomes idle only after close() has begun.
-  setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
   await server.close();
   await database.destroy();
 }

@@ -13,6 +13,11 @@ const NEXT_STATUSES: Record<ReferralStatus, ReferralStatus[]> = {
   rejected: [],
 };
 
+/** Whether the patient is still waiting for a decision or for care. */
+export function isOpenStatus(status: ReferralStatus): status is 'pending' | 'approved' {
+  return status === 'pending' || status === 'approved';
+}
+
 export function isLegalTransition(from: ReferralStatus, to: ReferralStatus): boolean {
   return NEXT_STATUSES[from].includes(to);
 }

@@ -8,7 +8,7 @@ interface PagedListProps<Row> extends Omit<ScreenListProps<Row>, 'data' | 'onEnd
   query: UseInfiniteQueryResult<Row[]>;
 }
 
-/** The body of a `Screen` with `scroll={false}`. Change its `key` to return to the first row. */
+/** A ScreenList that loads the next page of `query` near its end. */
 export function PagedList<Row>({ query, ...listProps }: PagedListProps<Row>): ReactElement {
   function loadNextPage(): void {
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });

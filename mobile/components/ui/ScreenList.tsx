@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_PADDING } from '../../lib/theme/tokens';
@@ -20,6 +20,9 @@ export interface ScreenListProps<Row> extends Pick<
   empty?: ReactElement | null;
   /** Scrolls with the rows. */
   header?: ReactElement | null;
+  footer?: ReactElement | null;
+  /** The list returns to its first row when this changes. */
+  filterKey?: string;
   /** Pass false for rows that join into one card, such as ListCardItem. */
   hasRowGap?: boolean;
 }
@@ -32,16 +35,25 @@ function RowGap(): ReactElement {
 export function ScreenList<Row>({
   empty,
   header,
+  footer,
+  filterKey,
   hasRowGap = true,
   ...listProps
 }: ScreenListProps<Row>): ReactElement {
+  const listRef = useRef<FlashListRef<Row>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [filterKey]);
+
   return (
     // Extends over the screen's side padding, so that card shadows are not clipped.
     <View className="-mx-4 flex-1">
       <FlashList
         {...listProps}
+        ref={listRef}
         tabIndex={0}
         ListHeaderComponent={header}
+        ListFooterComponent={footer}
         ListEmptyComponent={empty}
         ItemSeparatorComponent={hasRowGap ? RowGap : undefined}
         onEndReachedThreshold={1}

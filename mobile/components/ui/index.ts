@@ -13,6 +13,7 @@ export * from './Field';
 export * from './FormTextField';
 export * from './Icon';
 export * from './IconButton';
+export * from './IconCaption';
 export * from './IconTile';
 export * from './ListCard';
 export * from './ListRow';

@@ -4,8 +4,8 @@ import { sql } from 'kysely';
 import { decodeJson, type JsonText } from '../../lib/database/json';
 import type { LocalDatabase } from '../../lib/database/schema';
 import { buildMatchQuery } from '../search/match-query';
-import { MATCH_RANKS } from '../search/word-matches';
 import type { Page } from '../store/page';
+import { loadSyncState } from '../sync/sync-state';
 
 export interface InboxFilter {
   status: ReferralStatus;
@@ -16,7 +16,8 @@ export interface InboxRow {
   referral: Referral;
   patient: Patient;
   mhvName: string;
-  isNearSpelling: boolean;
+  /** One of `MATCH_RANKS`, or null outside a search. */
+  rank: number | null;
 }
 
 export type InboxCounts = Record<ReferralStatus, number>;
@@ -28,11 +29,9 @@ export interface OpenReferralSummary {
   approvedCount: number;
 }
 
-interface StoredInboxRow {
+interface StoredInboxRow extends Pick<InboxRow, 'mhvName' | 'rank'> {
   referral: JsonText<Referral>;
   patient: JsonText<Patient>;
-  mhvName: string;
-  rank: number | null;
 }
 
 const ALL_REFERRALS = sql`
@@ -67,14 +66,20 @@ export async function listInboxRows(
     referral: decodeJson(referral),
     patient: decodeJson(patient),
     mhvName,
-    isNearSpelling: rank === MATCH_RANKS.nearSpelling,
+    rank,
   }));
 }
 
+async function hasDownloaded(database: LocalDatabase): Promise<boolean> {
+  return (await loadSyncState(database)).lastSyncAt !== null;
+}
+
+/** Returns null before the first download, when a count of 0 would be false. */
 export async function countInboxRows(
   database: LocalDatabase,
   searchText: string,
-): Promise<InboxCounts> {
+): Promise<InboxCounts | null> {
+  if (!(await hasDownloaded(database))) return null;
   const matchQuery = await buildMatchQuery(database, searchText);
   const { rows } = await sql<{ status: ReferralStatus; rowCount: number }>`
     select status, count(*) as rowCount from (${matchQuery ?? ALL_REFERRALS}) group by status
@@ -85,7 +90,11 @@ export async function countInboxRows(
   return counts;
 }
 
-export function summarizeOpenReferrals(database: LocalDatabase): Promise<OpenReferralSummary> {
+/** Returns null before the first download. */
+export async function summarizeOpenReferrals(
+  database: LocalDatabase,
+): Promise<OpenReferralSummary | null> {
+  if (!(await hasDownloaded(database))) return null;
   return database
     .selectFrom('referrals')
     .select(({ fn }) => {

@@ -31,6 +31,7 @@ export default function TabsLayout(): ReactElement {
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tabs.Screen name="index" options={{ title: t('tabs.home') }} />
+      <Tabs.Screen name="referrals" options={{ title: t('tabs.referrals') }} />
     </Tabs>
   );
 }

@@ -1,5 +1,9 @@
 export { default as common } from './common.json';
 export { default as decisions } from './decisions.json';
+export { default as followUps } from './follow-ups.json';
+export { default as home } from './home.json';
+export { default as inbox } from './inbox.json';
+export { default as referral } from './referral.json';
 export { default as shell } from './shell.json';
 export { default as auth } from './auth.json';
 export { default as syncStatus } from './sync-status.json';

@@ -1,0 +1,39 @@
+import { REFERRAL_STATUSES } from '@shanko/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useInboxCounts } from '../../hooks/useInbox';
+import { IconTile, ListCard, ListRow, REFERRAL_STATUS_APPEARANCE, SectionHeader } from '../ui';
+import type { InboxViewProps } from './InboxTabs';
+
+/** Leads to the other tabs that have matches, whose counts may be scrolled out of sight. */
+export function OtherTabMatches({
+  status,
+  searchText,
+  onSelectStatus,
+}: InboxViewProps): ReactElement | null {
+  const { t } = useTranslation(['inbox', 'common']);
+  const { data: counts } = useInboxCounts(searchText);
+  if (!counts) return null;
+  const otherStatuses = REFERRAL_STATUSES.filter((other) => other !== status && counts[other] > 0);
+  if (otherStatuses.length === 0) return null;
+  const hasMatchesHere = counts[status] > 0;
+
+  return (
+    <View className={`gap-3 ${hasMatchesHere ? 'pt-3' : 'pt-0'}`}>
+      <SectionHeader title={t(hasMatchesHere ? 'otherTabs.also' : 'otherTabs.only')} />
+      <ListCard>
+        {otherStatuses.map((other) => (
+          <ListRow
+            key={other}
+            leading={<IconTile {...REFERRAL_STATUS_APPEARANCE[other]} />}
+            title={t(`common:status.${other}`)}
+            subtitle={t('otherTabs.matches', { count: counts[other] })}
+            onPress={() => onSelectStatus(other)}
+          />
+        ))}
+      </ListCard>
+    </View>
+  );
+}

@@ -27,6 +27,21 @@ describe('the service form', () => {
     });
   });
 
+  test('drops a blank medicine row', () => {
+    const form = buildFormWithMedicine({ name: ' ', dose: '', days: '' });
+    expect(schema.parse(form).medicines).toEqual([]);
+  });
+
+  test('reports a partly filled row at its index after a blank row', () => {
+    const medicines = [
+      { name: '', dose: '', days: '' },
+      { name: 'Zinc', dose: '', days: '5' },
+    ];
+    expect(getFieldErrors(schema, { ...validForm, medicines })).toEqual({
+      'medicines.1.dose': 'required',
+    });
+  });
+
   test('stores a dose with ASCII digits', () => {
     expect(schema.parse(buildFormWithMedicine({ dose: '১+০+১' })).medicines[0]?.dose).toBe('1+0+1');
   });

@@ -22,11 +22,20 @@ export const reasonFormSchema = z.object({ reason: reasonSchema });
 
 export const escalationFormSchema = escalationPayloadSchema.omit({ from: true, referralId: true });
 
+// A blank row becomes null and is dropped last, so that errors keep the index of their row.
+const medicineRowSchema = z
+  .object({ name: z.string(), dose: z.string(), days: z.string() })
+  .transform((row) => (Object.values(row).some((text) => text.trim() !== '') ? row : null))
+  .pipe(
+    medicinePayloadSchema.extend({ days: typedIntegerSchema.pipe(medicineDaysSchema) }).nullable(),
+  );
+
 const serviceFormSchema = servicePayloadSchema.omit({ from: true, referralId: true }).extend({
   ageYears: typedIntegerSchema.pipe(ageYearsSchema),
   medicines: z
-    .array(medicinePayloadSchema.extend({ days: typedIntegerSchema.pipe(medicineDaysSchema) }))
-    .max(MAX_MEDICINES_PER_SERVICE),
+    .array(medicineRowSchema)
+    .max(MAX_MEDICINES_PER_SERVICE)
+    .transform((rows) => rows.filter((row) => row !== null)),
 });
 
 export function createServiceFormSchema(today: CalendarDate): typeof serviceFormSchema {

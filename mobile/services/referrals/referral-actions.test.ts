@@ -93,7 +93,7 @@ describe('servePatient', () => {
 
   it('deletes the draft with the save', async () => {
     const { phone } = await createSyncedPhone(APPROVED_RECORDS);
-    await saveDraft(phone.context.database, DRAFT_KEY, DRAFT);
+    await saveDraft(phone.context.database, DRAFT_KEY, DRAFT, 'change-1');
 
     await saveService(phone);
 
@@ -114,7 +114,7 @@ describe('servePatient', () => {
   it('saves nothing and keeps the draft when the disk is full', async () => {
     const { phone } = await createSyncedPhone(APPROVED_RECORDS);
     const { database } = phone.context;
-    await saveDraft(database, DRAFT_KEY, DRAFT);
+    await saveDraft(database, DRAFT_KEY, DRAFT, 'change-1');
     const recordsBeforeSave = await phone.loadRecords();
     // One free page fits the outbox row, so the save fails halfway, at the service.
     await limitFreePages(database, 1);

@@ -1,10 +1,11 @@
 import type { EscalationFormInput, ServiceFormInput } from '@shanko/domain';
+import { sql } from 'kysely';
 
 import { decodeJson, encodeJson } from '../../lib/database/json';
 import type { LocalDatabase } from '../../lib/database/schema';
 
 export interface DraftValues {
-  service: ServiceFormInput;
+  service: ServiceFormInput & { prefilledAgeYears: number };
   escalation: EscalationFormInput;
 }
 
@@ -28,15 +29,18 @@ export async function loadDraft<Entity extends DraftEntity>(
   return row ? decodeJson<DraftValues[Entity]>(row.data) : null;
 }
 
+/** Does nothing once the form has been saved as `changeId`, which deletes the draft. */
 export async function saveDraft<Entity extends DraftEntity>(
   database: LocalDatabase,
   key: DraftKey<Entity>,
   values: DraftValues[Entity],
+  changeId: string,
 ): Promise<void> {
-  await database
-    .replaceInto('drafts')
-    .values({ ...key, data: encodeJson(values) })
-    .execute();
+  await sql`
+    replace into drafts (providerId, referralId, entity, data)
+    select ${key.providerId}, ${key.referralId}, ${key.entity}, ${encodeJson(values)}
+    where not exists (select 1 from outbox where id = ${changeId})
+  `.execute(database);
 }
 
 export async function deleteDraft(database: LocalDatabase, key: DraftKey): Promise<void> {

@@ -19,6 +19,8 @@ export interface TextFieldProps extends Omit<
   hideLabel?: boolean;
   hint?: string;
   error?: string;
+  /** Marks the field as invalid but leaves the text of `error` to an enclosing Field. */
+  hideError?: boolean;
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -32,6 +34,7 @@ export function TextField({
   hideLabel = false,
   hint,
   error,
+  hideError = false,
   icon,
   leading,
   trailing,
@@ -44,7 +47,12 @@ export function TextField({
   const leadingContent = icon ? <Icon name={icon} tone="neutral" /> : leading;
 
   return (
-    <Field label={hideLabel ? undefined : label} hint={hint} error={error} className={className}>
+    <Field
+      label={hideLabel ? undefined : label}
+      hint={hint}
+      error={hideError ? undefined : error}
+      className={className}
+    >
       <TextInput
         mode="outlined"
         aria-label={label}
@@ -90,9 +98,8 @@ const styles = StyleSheet.create({
     paddingTop: 3,
   },
   multiline: {
-    minHeight: 80,
-    paddingTop: 14,
-    paddingBottom: 14,
+    paddingTop: 17,
+    paddingBottom: 15,
     lineHeight: fontSizes.heading.lineHeight,
   },
 });

@@ -4,6 +4,7 @@ import {
   type Change,
   type Clinic,
   type CurrentRecords,
+  type Escalation,
   type EscalationForm,
   type IncentiveRate,
   type Meeting,
@@ -129,6 +130,19 @@ export function buildService(overrides: Partial<Service> = {}): Service {
     applied: true,
     servedAt: ACTED_AT,
     ...SERVICE_FIELDS,
+    ...overrides,
+  };
+}
+
+export function buildEscalation(overrides: Partial<Escalation> = {}): Escalation {
+  return {
+    id: 'escalation-1',
+    clinicId: 'clinic-1',
+    referralId: 'referral-1',
+    providerId: 'provider-1',
+    applied: true,
+    createdAt: ACTED_AT,
+    ...ESCALATION_FIELDS,
     ...overrides,
   };
 }

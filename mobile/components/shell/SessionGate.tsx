@@ -3,10 +3,12 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { loadStartup, SessionProvider, useSession } from '../../contexts/SessionContext';
+import { usePdfCleanup } from '../../hooks/usePdfCleanup';
 import { QueryBoundary } from '../ui';
 
 function SessionStack(): ReactElement {
   const { session } = useSession();
+  usePdfCleanup();
   return (
     <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
       <Stack.Protected guard={session !== null}>

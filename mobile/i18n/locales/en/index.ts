@@ -1,4 +1,6 @@
 export { default as common } from './common.json';
+export { default as careForms } from './care-forms.json';
+export { default as slip } from './slip.json';
 export { default as decisions } from './decisions.json';
 export { default as followUps } from './follow-ups.json';
 export { default as home } from './home.json';

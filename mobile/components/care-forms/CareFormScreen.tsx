@@ -1,0 +1,84 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDraft } from '../../hooks/useDraft';
+import { useLocalWrite } from '../../hooks/useLocalWrite';
+import { showToast } from '../../lib/toast';
+import type { CareFormSetup } from '../../services/care/open-care-form';
+import type { ClinicContext } from '../../services/dependencies';
+import type { CareSubmission } from '../../services/referrals/referral-actions';
+import type { DraftEntity, DraftValues } from '../../services/store/drafts';
+import type { SubmitOutcome } from '../../services/sync/submit-change';
+import { WriteErrorNotice } from '../sync/WriteErrorNotice';
+import { Button, Screen } from '../ui';
+import { CareFormContext } from './CareFormContext';
+import { CareFormHeader } from './CareFormHeader';
+import { createFieldScroller } from './field-scroller';
+import { returnToReferral } from './navigation';
+
+interface CareFormScreenProps<Entity extends DraftEntity, Output> {
+  setup: CareFormSetup<Entity>;
+  form: UseFormReturn<DraftValues[Entity], unknown, Output>;
+  saveCare: (context: ClinicContext, submission: CareSubmission<Output>) => Promise<SubmitOutcome>;
+  submitLabel: string;
+  submitVariant?: 'primary' | 'danger';
+  children: ReactNode;
+}
+
+/** What the Serve and Escalate forms share: the header, the draft, validation and saving. */
+export function CareFormScreen<Entity extends DraftEntity, Output>({
+  setup,
+  form,
+  saveCare,
+  submitLabel,
+  submitVariant,
+  children,
+}: CareFormScreenProps<Entity, Output>): ReactElement {
+  const { t } = useTranslation('careForms');
+  const { recordId, history, detail } = setup;
+  const entity: DraftEntity = setup.draftKey.entity;
+  const referralId = detail.referral.id;
+  const draftStatus = useDraft(setup, form.subscribe);
+  const write = useLocalWrite(saveCare);
+  const [scroller] = useState(createFieldScroller);
+  const contextValue = useMemo(() => ({ history, scroller }), [history, scroller]);
+
+  function closeForm(outcome: SubmitOutcome): void {
+    returnToReferral(referralId);
+    showToast(
+      outcome === 'applied'
+        ? { title: t(`${entity}.saved`) }
+        : { tone: 'warning', title: t('conflict.title'), text: t('conflict.text') },
+    );
+  }
+
+  const submitForm = form.handleSubmit(
+    (values) => write.submit({ id: recordId, referralId, form: values }, closeForm),
+    scroller.scrollToFirstError,
+  );
+
+  return (
+    <Screen
+      scrollRef={(scrollView) => scroller.setScrollView(scrollView)}
+      header={
+        <CareFormHeader
+          title={t(`${entity}.title`)}
+          patient={detail.patient}
+          draftStatus={draftStatus}
+        />
+      }
+      footer={
+        <>
+          <WriteErrorNotice error={write.error} />
+          <Button variant={submitVariant} label={submitLabel} onPress={() => void submitForm()} />
+        </>
+      }
+    >
+      <View ref={(view) => scroller.setContentView(view)} collapsable={false} className="gap-4">
+        <CareFormContext value={contextValue}>{children}</CareFormContext>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+import type { UseFormSubscribe } from 'react-hook-form';
+
+import { useClinicServices } from '../contexts/ClinicServicesContext';
+import type { CareFormSetup } from '../services/care/open-care-form';
+import { saveDraft, type DraftEntity, type DraftValues } from '../services/store/drafts';
+
+export type DraftStatus = 'none' | 'kept' | 'failed';
+
+/** Saves every edit at once, because Android can kill the app without any event. */
+export function useDraft<Entity extends DraftEntity>(
+  { draftKey, recordId, hasDraft }: CareFormSetup<Entity>,
+  subscribeToForm: UseFormSubscribe<DraftValues[Entity]>,
+): DraftStatus {
+  const { database } = useClinicServices().context;
+  const [status, setStatus] = useState<DraftStatus>(hasDraft ? 'kept' : 'none');
+
+  useEffect(
+    () =>
+      subscribeToForm({
+        formState: { values: true },
+        callback({ values }) {
+          saveDraft(database, draftKey, values, recordId).then(
+            () => setStatus('kept'),
+            () => setStatus('failed'),
+          );
+        },
+      }),
+    [database, draftKey, recordId, subscribeToForm],
+  );
+
+  return status;
+}

@@ -97,18 +97,3 @@ export async function listIncomeEntries(
     .execute();
   return rows.map(({ data, ...details }) => ({ ...decodeJson(data), ...details }));
 }
-
-/** Every month with a referral or a meeting, each of which has an income entry. Newest first. */
-export async function listMonthsWithData(database: LocalDatabase): Promise<CalendarMonth[]> {
-  // One index lookup for each month, where `select distinct` would read every entry.
-  const { rows } = await sql<{ month: CalendarMonth }>`
-    with recursive months (month) as (
-      select substr(max(date), 1, 7) from incomeEntries
-      union all
-      select (select substr(max(date), 1, 7) from incomeEntries where date < month)
-      from months where month is not null
-    )
-    select month from months where month is not null order by month desc
-  `.execute(database);
-  return rows.map(({ month }) => month);
-}

@@ -32,6 +32,9 @@ export default function TabsLayout(): ReactElement {
     <Tabs screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tabs.Screen name="index" options={{ title: t('tabs.home') }} />
       <Tabs.Screen name="referrals" options={{ title: t('tabs.referrals') }} />
+      <Tabs.Screen name="meetings" options={{ title: t('tabs.meetings') }} />
+      <Tabs.Screen name="scoreboard" options={{ title: t('tabs.scoreboard') }} />
+      <Tabs.Screen name="income" options={{ title: t('tabs.income') }} />
     </Tabs>
   );
 }

@@ -13,3 +13,5 @@ export { default as settings } from './settings.json';
 export { default as sync } from './sync.json';
 export { default as scoreboard } from './scoreboard.json';
 export { default as income } from './income.json';
+export { default as meetings } from './meetings.json';
+export { default as mhvs } from './mhvs.json';

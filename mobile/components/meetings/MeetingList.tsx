@@ -1,0 +1,37 @@
+import { getSourceKey, type ApprovalStatus } from '@shanko/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMeetingList } from '../../hooks/useMeetingList';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { EmptyState, PagedList } from '../ui';
+import { MeetingCard } from './MeetingCard';
+
+export function MeetingList({ status }: { status: ApprovalStatus }): ReactElement {
+  const { t } = useTranslation('meetings');
+  const query = useMeetingList(status);
+  const markers = useSyncSummary().data?.markersBySourceKey;
+  const pullToRefresh = usePullToRefresh();
+  return (
+    <PagedList
+      key={status}
+      {...pullToRefresh}
+      query={query}
+      keyExtractor={(meeting) => meeting.id}
+      renderItem={({ item }) => (
+        <MeetingCard
+          meeting={item}
+          marker={markers?.[getSourceKey({ sourceType: 'meeting', sourceId: item.id })]}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="users"
+          title={t(`empty.${status}.title`)}
+          text={t(`empty.${status}.text`)}
+        />
+      }
+    />
+  );
+}

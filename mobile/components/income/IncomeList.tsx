@@ -21,7 +21,7 @@ export function IncomeList({ filter, titleField }: IncomeListProps): ReactElemen
   const lastIndex = (query.data?.length ?? 0) - 1;
   return (
     <PagedList
-      key={JSON.stringify(filter)}
+      filterKey={JSON.stringify(filter)}
       {...pullToRefresh}
       query={query}
       hasRowGap={false}

@@ -38,12 +38,12 @@ export function MeetingActions({ detail }: { detail: MeetingDetail }): ReactElem
 
   return (
     <>
-      <View className="flex-row gap-2.5">
+      <View className="flex-row flex-wrap gap-2.5">
         <Button
           variant="dangerOutline"
           label={t(`disapprove.open.${meeting.status}`)}
           onPress={() => setOpenSheet('disapprove')}
-          className="shrink grow"
+          className="grow"
         />
         {meeting.status !== 'approved' && (
           <Button
@@ -52,7 +52,7 @@ export function MeetingActions({ detail }: { detail: MeetingDetail }): ReactElem
             label={t(`approve.open.${meeting.status}`)}
             disabled={blocker !== null}
             onPress={() => setOpenSheet('approve')}
-            className="shrink grow-[2]"
+            className="grow-[2]"
           />
         )}
       </View>

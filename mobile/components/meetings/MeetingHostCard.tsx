@@ -21,7 +21,7 @@ export function MeetingHostCard({ detail }: { detail: MeetingDetail }): ReactEle
     <ListCard>
       {mhv && (
         <ListRow
-          leading={<Avatar name={mhv.name} />}
+          leading={<Avatar name={mhv.name} tone="escalated" />}
           title={mhv.name}
           subtitle={t('host')}
           control={<CallButton name={mhv.name} phone={mhv.phone} />}

@@ -15,7 +15,7 @@ export function MeetingList({ status }: { status: ApprovalStatus }): ReactElemen
   const pullToRefresh = usePullToRefresh();
   return (
     <PagedList
-      key={status}
+      filterKey={status}
       {...pullToRefresh}
       query={query}
       keyExtractor={(meeting) => meeting.id}

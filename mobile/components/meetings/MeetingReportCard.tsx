@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
-import { Card, DetailField, Text } from '../ui';
+import { Card, DetailField, FigureTile, Text } from '../ui';
 
 export function MeetingReportCard({ meeting }: { meeting: Meeting }): ReactElement {
   const { t } = useTranslation('meetings');
@@ -19,22 +19,11 @@ export function MeetingReportCard({ meeting }: { meeting: Meeting }): ReactEleme
           {`${formatDate(meeting.date)} · ${meeting.village}`}
         </Text>
       </View>
-      <View className="flex-row gap-2">
-        <FigureTile value={formatNumber(meeting.attendees)} label={t('attendees')} />
-        <FigureTile value={t('minutes', { count: meeting.durationMin })} label={t('duration')} />
+      <View className="flex-row flex-wrap gap-1.5">
+        <FigureTile value={formatNumber(meeting.attendees)} caption={t('attendees')} />
+        <FigureTile value={t('minutes', { count: meeting.durationMin })} caption={t('duration')} />
       </View>
       <DetailField label={t('notes')} value={meeting.notes} />
     </Card>
-  );
-}
-
-function FigureTile({ value, label }: { value: string; label: string }): ReactElement {
-  return (
-    <View className="flex-1 items-center rounded-field bg-neutral-tint p-2">
-      <Text variant="heading">{value}</Text>
-      <Text variant="small" tone="neutral">
-        {label}
-      </Text>
-    </View>
   );
 }

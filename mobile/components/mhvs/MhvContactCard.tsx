@@ -13,7 +13,7 @@ export function MhvContactCard({ mhv }: { mhv: Mhv }): ReactElement {
   return (
     <Card className="gap-2.5">
       <View className="flex-row items-center gap-3">
-        <Avatar name={mhv.name} />
+        <Avatar name={mhv.name} tone="escalated" />
         <View className="flex-1">
           <Text role="heading" aria-level={2} variant="heading">
             {mhv.name}

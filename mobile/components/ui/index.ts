@@ -10,6 +10,7 @@ export * from './Divider';
 export * from './EmptyState';
 export * from './ErrorState';
 export * from './Field';
+export * from './FigureTile';
 export * from './FormTextField';
 export * from './Icon';
 export * from './IconButton';

@@ -44,7 +44,12 @@ export default function MeetingDetailScreen(): ReactElement {
               <MeetingHostCard detail={detail} />
             </>
           ) : (
-            <EmptyState icon="users" title={t('notFound.title')} text={t('notFound.text')} />
+            <EmptyState
+              icon="search"
+              tone="neutral"
+              title={t('notFound.title')}
+              text={t('notFound.text')}
+            />
           )
         }
       </QueryBoundary>

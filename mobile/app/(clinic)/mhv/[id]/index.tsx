@@ -48,7 +48,12 @@ export default function MhvProfileScreen(): ReactElement {
               <ScoreHistoryCard mhvId={id} selectedMonth={month} onSelectMonth={selectMonth} />
             </>
           ) : (
-            <EmptyState icon="user-x" title={t('notFound.title')} text={t('notFound.text')} />
+            <EmptyState
+              icon="search"
+              tone="neutral"
+              title={t('notFound.title')}
+              text={t('notFound.text')}
+            />
           )
         }
       </QueryBoundary>

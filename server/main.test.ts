@@ -55,7 +55,8 @@ test('names the setting to check when the database does not exist', async () => 
   );
 });
 
-test('on SIGTERM closes its sockets, finishes a running push and exits with code 0', async () => {
+/** Returns once `signal` has closed the sockets. The push runs until `lock` is released. */
+async function signalDuringPush(signal) {
   const { database, startProcess, insertClinic } = await setUpDeployment();
   const server = await startProcess();
   const { token } = await insertClinic();
@@ -64,8 +65,24 @@ test('on SIGTERM closes its sockets, finishes a running push and exits with code
   const push = createApiClient(server.apiUrl, token).push([buildApproveChange()]);
   await lock.waitForBlockedWriter();
 
-  const exitCode = server.stop('SIGTERM');
+  const exitCode = server.stop(signal);
   await expect.poll(() => socket.connected, POLL_OPTIONS).toBe(false);
+  return { server, lock, push, exitCode };
+}
+
+test('on SIGTERM closes its sockets, finishes a running push and exits with code 0', async () => {
+  const { lock, push, exitCode } = await signalDuringPush('SIGTERM');
+
+  await lock.release();
+
+  expect((await push).results).toMatchObject([{ outcome: 'applied' }]);
+  expect(await exitCode).toBe(0);
+});
+
+test.each(['SIGTERM', 'SIGINT'])('a second %s does not cut the shutdown short', async (signal) => {
+  const { server, lock, push } = await signalDuringPush(signal);
+
+  const exitCode = server.stop(signal);
   await lock.release();
 
   expect((await push).results).toMatchObject([{ outcome: 'applied' }]);

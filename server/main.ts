@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-
 import { buildServer } from './app';
 import { systemClock } from './context';
 import { connectDatabase } from './db/database';
@@ -11,6 +9,11 @@ import { loadSettings } from './settings';
 
 // A phone that lost its signal never acknowledges a close, and would delay the exit by minutes.
 const SHUTDOWN_TIMEOUT_MS = 8000;
+
+// The listeners stay: under npm, Ctrl+C arrives twice, and an unhandled signal ends the process.
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
 
 async function runServer(): Promise<void> {
   const settings = loadSettings();
@@ -30,7 +33,7 @@ async function runServer(): Promise<void> {
     trustProxy: settings.TRUST_PROXY,
     logger: { level: settings.LOG_LEVEL },
   });
-  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const stopSignal = waitForStopSignal();
   await server.listen({ host: settings.HOST, port: settings.PORT });
 
   await stopSignal;

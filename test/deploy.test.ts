@@ -34,11 +34,11 @@ async function runNpmStart(env) {
   });
   let log = '';
   npm.stdout.on('data', (chunk) => (log += chunk));
-  const [, serverPid, url] = await vi.waitUntil(
-    () => log.match(/"pid":(\d+).*listening at (http[^"]+)"/),
+  const [, url] = await vi.waitUntil(
+    () => log.match(/listening at (http[^"]+)"/),
     START_TIMEOUT_MS,
   );
-  return { npm, serverPid: Number(serverPid), url, readLog: () => log };
+  return { npm, url, readLog: () => log };
 }
 
 test('docs/deploy.md leads from an empty database to an income export', async () => {
@@ -55,7 +55,7 @@ test('docs/deploy.md leads from an empty database to an income export', async ()
   };
 
   // The operator starts the server, imports the sample files and creates a key.
-  const { npm, serverPid, url, readLog } = await runNpmStart(env);
+  const { npm, url, readLog } = await runNpmStart(env);
   const createClient = (bearer) => createApiClient(url + API_PREFIX, bearer);
   for (const kind of ['clinics', 'providers', 'mhvs', 'rates']) {
     await runAdmin(env, `import ${kind} dev/samples/${kind}.csv`);
@@ -91,7 +91,7 @@ test('docs/deploy.md leads from an empty database to an income export', async ()
   expect(parseCsv(csv)).toMatchObject([
     { mhvName: 'সালমা খাতুন', status: 'approved', amountBdt: '62.5' },
   ]);
-  process.kill(serverPid, 'SIGTERM');
+  npm.kill('SIGTERM');
   expect(await once(npm, 'exit')).toEqual([0, null]);
   await expect(fetch(`${url}/health`)).rejects.toThrow();
   expect(readLog()).not.toContain(credentials.password);

@@ -16,7 +16,7 @@ import { registerOpenApi } from './http/openapi';
 import { registerTransport, type CorsOrigins } from './http/transport';
 import { compileValidator } from './http/validation';
 import { intakeRoutes } from './intake/intake-routes';
-import { registerRealtime } from './realtime/realtime';
+import { registerRealtime, type RealtimeOptions } from './realtime/realtime';
 import { syncRoutes } from './sync/sync-routes';
 import { icd11Routes } from './icd11/icd11-routes';
 import type { Senders } from './messaging/senders';
@@ -28,7 +28,7 @@ const DEFAULT_AUTH_REQUESTS_PER_MINUTE = 300;
 const DEFAULT_PAGE_SIZE = 1000;
 const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
 
-export interface ServerOptions extends ServerContext, Senders {
+export interface ServerOptions extends ServerContext, RealtimeOptions, Senders {
   /** Browser origins that may call the API. None by default. */
   corsOrigins?: CorsOrigins;
   /** The proxies whose `X-Forwarded-For` is trusted. None by default. */

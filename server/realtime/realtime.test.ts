@@ -1,3 +1,6 @@
+import { SESSION_DURATION_DAYS } from '@shanko/domain';
+import { millisecondsInDay } from 'date-fns/constants';
+import { once } from 'node:events';
 import { describe, expect, test } from 'vitest';
 
 import {
@@ -100,5 +103,36 @@ describe('access', () => {
     await sendIntake(buildRecords());
 
     await expect.poll(() => events, POLL_OPTIONS).toEqual(['referral:new']);
+  });
+});
+
+describe('token expiry', () => {
+  const tokenLifetimeMs = SESSION_DURATION_DAYS * millisecondsInDay;
+
+  async function waitForHeartbeats(socket) {
+    for (let count = 0; count < 5; count += 1) await once(socket.io, 'ping');
+  }
+
+  async function connectWithFastHeartbeat() {
+    const { token } = await fixture.createClinic();
+    const { url } = await fixture.startServer({ heartbeatIntervalMs: 20 });
+    return connectSocket(url, token);
+  }
+
+  test('a socket stays connected until its token expires', async () => {
+    const { socket } = await connectWithFastHeartbeat();
+
+    fixture.advanceClock(tokenLifetimeMs - 1);
+    await waitForHeartbeats(socket);
+
+    expect(socket.connected).toBe(true);
+  });
+
+  test('a connected socket is dropped when its token expires', async () => {
+    const { socket } = await connectWithFastHeartbeat();
+
+    fixture.advanceClock(tokenLifetimeMs);
+
+    await expect.poll(() => socket.active, POLL_OPTIONS).toBe(false);
   });
 });

@@ -8,6 +8,12 @@ import { checkSocketAccess, type RealtimeServer, type RealtimeSocket } from './s
 
 // A client sends nothing but its token.
 const MAX_MESSAGE_BYTES = 4096;
+const DEFAULT_HEARTBEAT_INTERVAL_MS = 25_000;
+
+export interface RealtimeOptions extends ServerContext {
+  /** How often a socket is pinged and its token checked for expiry. */
+  heartbeatIntervalMs?: number;
+}
 
 function getClinicRoom(clinicId: string): string {
   return `clinic:${clinicId}`;
@@ -29,10 +35,11 @@ function createEventQueue(io: RealtimeServer): (clinicId: string, event: Realtim
 }
 
 /** Serves Socket.IO on the server's port and relays the database's notifications to it. */
-export function registerRealtime(server: FastifyInstance, context: ServerContext): void {
+export function registerRealtime(server: FastifyInstance, context: RealtimeOptions): void {
   const io: RealtimeServer = new Server(server.server, {
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
+    pingInterval: context.heartbeatIntervalMs ?? DEFAULT_HEARTBEAT_INTERVAL_MS,
   });
   const queueEvent = createEventQueue(io);
 

@@ -20,7 +20,10 @@ type Decision = MeetingChange['payload']['status'];
 const REPORT_HOURS: Range = [16, 19];
 const DECISION_HOURS: Range = [9, 15];
 
-function generateMeeting({ random, now, staff }: GeneratorContext, daysAgo: number): Meeting {
+export function generateMeeting(
+  { random, now, staff }: GeneratorContext,
+  daysAgo: number,
+): Meeting {
   const mhv = random.helpers.arrayElement(staff.mhvs);
   const { topic, note } = random.helpers.arrayElement(MEETING_TOPICS);
   const notes = `${note} ${random.helpers.arrayElement(MEETING_REMARKS)}`;
@@ -53,25 +56,33 @@ function generatePendingMeeting(
   return applyCaseHistory(context, { ...generateMeeting(context, daysAgo), ...overrides }, []);
 }
 
+export function generateMeetingDecision(
+  { random, now }: GeneratorContext,
+  meeting: Meeting,
+  status: Decision,
+  daysAgo: number,
+): MeetingChange {
+  const decisionReason = random.helpers.arrayElement(DISAPPROVAL_REASONS);
+  const decision = status === 'approved' ? { status } : { status, decisionReason };
+  return {
+    id: random.string.uuid(),
+    entity: 'meeting',
+    op: 'update',
+    recordId: meeting.id,
+    baseVersion: meeting.version,
+    createdAt: pickPastTime(random, now, daysAgo, DECISION_HOURS),
+    payload: { from: 'pending', ...decision },
+  };
+}
+
 /** The provider decides on the day after the meeting, so `daysAgo` must be at least 2. */
 function generateDecidedMeeting(
   context: GeneratorContext,
   daysAgo: number,
   status: Decision,
 ): RecordSet {
-  const { random, now } = context;
   const meeting = generateMeeting(context, daysAgo);
-  const decisionReason = random.helpers.arrayElement(DISAPPROVAL_REASONS);
-  const decision = status === 'approved' ? { status } : { status, decisionReason };
-  const change: MeetingChange = {
-    id: random.string.uuid(),
-    entity: 'meeting',
-    op: 'update',
-    recordId: meeting.id,
-    baseVersion: meeting.version,
-    createdAt: pickPastTime(random, now, daysAgo - 1, DECISION_HOURS),
-    payload: { from: 'pending', ...decision },
-  };
+  const change = generateMeetingDecision(context, meeting, status, daysAgo - 1);
   return applyCaseHistory(context, meeting, [change]);
 }
 

@@ -70,7 +70,11 @@ function generateEscalationPayload(
   };
 }
 
-function generateChanges(random: Random, visit: HouseholdVisit, plan: ReferralPlan): Change[] {
+export function generateChanges(
+  random: Random,
+  visit: HouseholdVisit,
+  plan: ReferralPlan,
+): Change[] {
   return plan.steps.map((step, index): Change => {
     const header = { id: random.string.uuid(), baseVersion: index + 1, createdAt: step.time };
     const careHeader = { ...header, op: 'create', recordId: header.id } as const;

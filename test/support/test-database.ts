@@ -29,10 +29,10 @@ export async function runMaintenanceStatement(statement: RawBuilder<unknown>): P
   }
 }
 
-/** Creates a uniquely named database with no tables. */
-export async function createEmptyDatabase(): Promise<TestDatabase> {
+/** Creates a uniquely named copy of a database that has no connections. */
+export async function copyTestDatabase(templateName: string): Promise<TestDatabase> {
   const name = `shanko_test_${randomBytes(8).toString('hex')}`;
-  await runMaintenanceStatement(sql`create database ${sql.id(name)}`);
+  await runMaintenanceStatement(sql`create database ${sql.id(name)} template ${sql.id(templateName)}`);
   const url = getDatabaseUrl(name);
   const database = connectDatabase(url);
 
@@ -41,6 +41,11 @@ export async function createEmptyDatabase(): Promise<TestDatabase> {
     await runMaintenanceStatement(sql`drop database if exists ${sql.id(name)} with (force)`);
   }
   return { name, url, database, drop };
+}
+
+/** Creates a uniquely named database with no tables. */
+export function createEmptyDatabase(): Promise<TestDatabase> {
+  return copyTestDatabase('template1');
 }
 
 /** Creates a uniquely named, migrated database. */

@@ -7,9 +7,8 @@ import type { LocalDatabase } from '../../lib/database/schema';
 export const MATCH_RANKS = { exact: 0, partial: 1, nearSpelling: 2 } as const;
 
 const MIN_INFIX_LENGTH = 3;
-const MIN_NEAR_SPELLING_LENGTH = 4;
-// Allows one wrong character in a word of four, and two in a word of seven.
-const FUSE_OPTIONS = { threshold: 0.3, distance: 10, shouldSort: false };
+const MIN_LENGTH_FOR_ONE_TYPO = 3;
+const MIN_LENGTH_FOR_TWO_TYPOS = 7;
 
 export interface WordMatch {
   word: string;
@@ -33,15 +32,23 @@ function listContainingWords(database: LocalDatabase, queryWord: string): Promis
   );
 }
 
+/** Fuse matches substrings. The spaces make it compare whole words: রহমান is not near রহিমা. */
+function padWord(word: string): string {
+  return ` ${word} `;
+}
+
 async function listNearSpellings(database: LocalDatabase, queryWord: string): Promise<string[]> {
-  if (queryWord.length < MIN_NEAR_SPELLING_LENGTH || /\d/.test(queryWord)) return [];
-  // A misspelling leaves one end of the word intact, which spares Fuse most of the vocabulary.
+  if (queryWord.length < MIN_LENGTH_FOR_ONE_TYPO || /\d/.test(queryWord)) return [];
+  const maxTypoCount = queryWord.length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2;
+  // A typo leaves one end of the word intact, which spares Fuse most of the vocabulary.
   const candidates = await listNameWords(
     database,
-    sql`abs(length(word) - length(${queryWord})) <= 1
+    sql`abs(length(word) - length(${queryWord})) <= ${maxTypoCount}
       and (instr(word, ${queryWord.slice(0, 2)}) or instr(word, ${queryWord.slice(-2)}))`,
   );
-  return new Fuse(candidates, FUSE_OPTIONS).search(queryWord).map((result) => result.item);
+  const pattern = padWord(queryWord);
+  const options = { threshold: maxTypoCount / pattern.length, ignoreLocation: true };
+  return new Fuse(candidates.map(padWord), options).search(pattern).map(({ item }) => item.trim());
 }
 
 /** The words in patients' names that the folded `queryWord` can stand for. */

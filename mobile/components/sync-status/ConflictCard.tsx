@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Conflict } from '../../services/sync-status/sync-status';
+import { openEscalateForm } from '../referrals/open-referral';
 import { Button, DetailField, StatusPill, Text } from '../ui';
 import { ConflictComparison } from './ConflictComparison';
 import { SourceCard } from './SourceCard';
@@ -18,10 +18,6 @@ export function ConflictCard({ conflict, onMarkReviewed }: ConflictCardProps): R
   const { source, entries, serverAction, isWindowMissed, canEscalateAgain } = conflict;
   const cause = isWindowMissed ? 'windowMissed' : 'superseded';
   const hasCareRecord = entries.some(({ change }) => change.op === 'create');
-
-  function openEscalationForm(): void {
-    router.push({ pathname: '/referral/[id]/escalate', params: { id: source.sourceId } });
-  }
 
   return (
     <SourceCard
@@ -45,7 +41,7 @@ export function ConflictCard({ conflict, onMarkReviewed }: ConflictCardProps): R
           variant="outline"
           icon="arrow-up-right"
           label={t('conflict.escalateAgain')}
-          onPress={openEscalationForm}
+          onPress={() => openEscalateForm(source.sourceId)}
         />
       )}
     </SourceCard>

@@ -40,6 +40,8 @@ export interface Formatter {
   formatMonth: (month: CalendarMonth) => string;
   /** Jan */
   formatShortMonth: (month: CalendarMonth) => string;
+  /** Jan 2027 */
+  formatShortMonthAndYear: (month: CalendarMonth) => string;
   /** 21 January 2027, 08:35 */
   formatDateAndTime: (time: Instant) => string;
   /** Yesterday, Today, Tomorrow, 21 Jan, or 21 Jan 2026 outside the year of `now` */
@@ -99,6 +101,7 @@ export function createFormatter(language: Language): Formatter {
     formatShortDate: (date) => formatCalendarDate(date, 'd MMM'),
     formatMonth: (month) => formatCalendarDate(getFirstDateOfMonth(month), 'MMMM yyyy'),
     formatShortMonth: (month) => formatCalendarDate(getFirstDateOfMonth(month), 'MMM'),
+    formatShortMonthAndYear: (month) => formatCalendarDate(getFirstDateOfMonth(month), 'MMM yyyy'),
     formatDateAndTime: (time) => formatInstant(time, 'd MMMM yyyy, HH:mm'),
     formatDay,
     formatDayAndTime: (time, now) =>

@@ -17,19 +17,19 @@ export function MonthTiles(): ReactElement {
   const month = useCurrentMonth();
   const { data: rows } = useScoreboard(month);
   const { data: totals } = useIncomeTotals({ month });
-  const isHistoryIncomplete = useSyncSummary().data?.isHistoryComplete === false;
+  const isHistoryComplete = useSyncSummary().data?.isHistoryComplete;
 
   function describeScoreboard(): string | undefined {
-    if (isHistoryIncomplete) return t('tile.incomplete');
-    if (!rows) return undefined;
+    if (!rows || isHistoryComplete === undefined) return undefined;
+    if (!isHistoryComplete) return t('tile.incomplete');
     const [leader] = rows;
     if (!leader?.score) return t('tile.noScores');
     return t('tile.leader', { name: leader.mhv.name, score: leader.score });
   }
 
   function describeIncome(): string | undefined {
-    if (isHistoryIncomplete) return t('tile.incomplete');
-    if (!totals) return undefined;
+    if (!totals || isHistoryComplete === undefined) return undefined;
+    if (!isHistoryComplete) return t('tile.incomplete');
     const { amountBdt, missingRateCount } = totals.approved;
     const amount = formatTaka(amountBdt);
     return missingRateCount > 0
@@ -40,7 +40,7 @@ export function MonthTiles(): ReactElement {
   return (
     <View className="gap-3">
       <SectionHeader title={formatMonth(month)} />
-      <View className="flex-row flex-wrap gap-2.5">
+      <View className="flex-row flex-wrap gap-2">
         <MonthTile
           href="/scoreboard"
           icon="award"

@@ -7,7 +7,7 @@ import { useFormat } from '../../hooks/useFormat';
 import type { IncomeListItem } from '../../services/income/income-queries';
 import type { SyncMarker } from '../../services/sync/sync-summary';
 import { SyncMarkerPill } from '../sync/SyncMarkerPill';
-import { ApprovalStatusPill, ListRow, Text } from '../ui';
+import { ApprovalStatusPill, Text } from '../ui';
 import { IncomeAmount } from './IncomeAmount';
 import { SourceIcon } from './SourceIcon';
 
@@ -27,27 +27,29 @@ export function IncomeRow({ entry, titleField, marker }: IncomeRowProps): ReactE
     <Pressable
       role="button"
       onPress={() => router.navigate({ pathname: `/${sourceType}/[id]`, params: { id: sourceId } })}
-      className="active:opacity-60"
+      className="flex-row gap-2.5 px-3.5 py-2.5 active:opacity-60"
     >
-      <ListRow
-        leading={<SourceIcon sourceType={sourceType} />}
-        title={entry[titleField] ?? sourceLabel}
-        subtitle={`${sourceLabel} · ${formatShortDate(entry.date)}`}
-        trailing={
-          <>
-            <IncomeAmount amountBdt={entry.amountBdt} />
-            <ApprovalStatusPill status={entry.status} />
-          </>
-        }
-      />
-      {disapprovalReason || marker ? (
-        <View className="-mt-1 gap-1 px-3.5 pb-2.5">
-          {disapprovalReason ? (
-            <Text variant="caption">{t('reason', { reason: disapprovalReason })}</Text>
-          ) : null}
-          {marker && <SyncMarkerPill marker={marker} />}
+      <View className="pt-1.5">
+        <SourceIcon sourceType={sourceType} />
+      </View>
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-baseline gap-2">
+          <Text bold numberOfLines={2} className="flex-1">
+            {entry[titleField] ?? sourceLabel}
+          </Text>
+          <IncomeAmount amountBdt={entry.amountBdt} />
         </View>
-      ) : null}
+        <View className="flex-row flex-wrap items-center justify-between">
+          <Text variant="caption" tone="neutral">
+            {`${sourceLabel} · ${formatShortDate(entry.date)}`}
+          </Text>
+          <ApprovalStatusPill status={entry.status} />
+        </View>
+        {disapprovalReason ? (
+          <Text variant="caption">{t('reason', { reason: disapprovalReason })}</Text>
+        ) : null}
+        {marker && <SyncMarkerPill marker={marker} />}
+      </View>
     </Pressable>
   );
 }

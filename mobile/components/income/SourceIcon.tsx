@@ -8,11 +8,6 @@ const SOURCE_APPEARANCE = {
   meeting: { icon: 'users', tone: 'escalated' },
 } as const;
 
-interface SourceIconProps {
-  sourceType: SourceType;
-  size?: 'small' | 'medium';
-}
-
-export function SourceIcon({ sourceType, size }: SourceIconProps): ReactElement {
-  return <IconTile {...SOURCE_APPEARANCE[sourceType]} size={size} />;
+export function SourceIcon({ sourceType }: { sourceType: SourceType }): ReactElement {
+  return <IconTile {...SOURCE_APPEARANCE[sourceType]} size="small" />;
 }

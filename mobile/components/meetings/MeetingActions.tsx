@@ -24,6 +24,7 @@ export function MeetingActions({ detail }: { detail: MeetingDetail }): ReactElem
   const { submit, error } = useLocalWrite(decideMeeting);
   const [openSheet, setOpenSheet] = useState<'approve' | 'disapprove' | null>(null);
   const meetingId = meeting.id;
+  const isPending = meeting.status === 'pending';
 
   function closeSheet(): void {
     setOpenSheet(null);
@@ -41,14 +42,15 @@ export function MeetingActions({ detail }: { detail: MeetingDetail }): ReactElem
       <View className="flex-row flex-wrap gap-2.5">
         <Button
           variant="dangerOutline"
+          icon={isPending ? 'x' : undefined}
           label={t(`disapprove.open.${meeting.status}`)}
           onPress={() => setOpenSheet('disapprove')}
           className="grow"
         />
         {meeting.status !== 'approved' && (
           <Button
-            variant={meeting.status === 'pending' ? 'primary' : 'outline'}
-            icon="check"
+            variant={isPending ? 'primary' : 'outline'}
+            icon={isPending ? 'check' : undefined}
             label={t(`approve.open.${meeting.status}`)}
             disabled={blocker !== null}
             onPress={() => setOpenSheet('approve')}

@@ -11,12 +11,10 @@ export function MeetingSummary({ detail }: { detail: MeetingDetail }): ReactElem
   const { meeting, mhv } = detail;
   return (
     <View>
-      <Text numberOfLines={3}>
-        <Text bold className="top-0">
-          {meeting.topic}
-        </Text>
-        {mhv && ` · ${mhv.name}`}
+      <Text bold numberOfLines={2}>
+        {meeting.topic}
       </Text>
+      {mhv && <Text>{mhv.name}</Text>}
       <Text variant="caption" tone="neutral">
         {t('finalAfterSync')}
       </Text>

@@ -13,7 +13,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { IncomeAmount } from '../income/IncomeAmount';
 import { MissingRateNote } from '../income/MissingRateNote';
 import { SourceIcon } from '../income/SourceIcon';
-import { APPROVAL_STATUS_APPEARANCE, Card, Divider, Icon, Text, TINT_CLASSES } from '../ui';
+import { SectionCard } from '../referral-detail/SectionCard';
+import { APPROVAL_STATUS_APPEARANCE, Divider, Icon, Text, TINT_CLASSES } from '../ui';
 
 /** Shows how the month's approved total adds up, with one line for each rate. */
 export function MhvIncomeCard({ groups }: { groups: IncomeGroup[] }): ReactElement {
@@ -22,14 +23,11 @@ export function MhvIncomeCard({ groups }: { groups: IncomeGroup[] }): ReactEleme
   const totals = sumIncomeByStatus(groups);
   const approvedGroups = groups.filter(({ status }) => status === 'approved');
   return (
-    <Card role="group" aria-label={t('title')} className="gap-2.5">
-      <Text role="heading" aria-level={2} variant="heading">
-        {t('title')}
-      </Text>
+    <SectionCard title={t('breakdown')}>
       {approvedGroups.map((group) => (
         <GroupLine key={`${group.sourceType}:${group.amountBdt}`} group={group} />
       ))}
-      <Divider />
+      {approvedGroups.length > 0 && <Divider />}
       <View className="flex-row items-center gap-3">
         <Text bold className="flex-1">
           {t('total.approved')}
@@ -43,7 +41,7 @@ export function MhvIncomeCard({ groups }: { groups: IncomeGroup[] }): ReactEleme
         <TotalTile status="disapproved" total={totals.disapproved} />
       </View>
       <MissingRateNote count={sumIncome(groups).missingRateCount} />
-    </Card>
+    </SectionCard>
   );
 }
 
@@ -54,7 +52,7 @@ function GroupLine({ group }: { group: IncomeGroup }): ReactElement {
   const countText = t(`sourceCount.${sourceType}`, { count });
   return (
     <View className="flex-row items-center gap-2.5">
-      <SourceIcon sourceType={sourceType} size="small" />
+      <SourceIcon sourceType={sourceType} />
       <Text className="flex-1">
         {amountBdt === null ? countText : `${countText} × ${formatTaka(amountBdt)}`}
       </Text>

@@ -1,32 +1,32 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useScoreHistory } from '../../hooks/useMhvProfile';
 import type { MhvProfile } from '../../services/mhvs/mhv-profile';
+import { SectionCard } from '../referral-detail/SectionCard';
 import { ScoreFigures } from '../scoreboard/ScoreFigures';
-import { Card, Divider, IconTile, Text } from '../ui';
+import { Divider, QueryBoundary, Skeleton, Text } from '../ui';
+import { ScoreChart, type MonthSelectionProps } from './ScoreChart';
 
-export function MhvScoreCard({ profile }: { profile: MhvProfile }): ReactElement {
-  const { t } = useTranslation(['mhvs', 'scoreboard']);
-  const { formatNumber } = useFormat();
-  const { score, rank, rankedMhvCount } = profile;
+interface MhvScoreCardProps extends MonthSelectionProps {
+  profile: MhvProfile;
+}
+
+export function MhvScoreCard({ profile, ...selection }: MhvScoreCardProps): ReactElement {
+  const { t } = useTranslation('mhvs');
+  const { formatMonth } = useFormat();
+  const query = useScoreHistory(profile.mhv.id, selection.selectedMonth);
   return (
-    <Card role="group" aria-label={t('scoreboard:score')} className="gap-2.5">
-      <View className="flex-row items-center gap-3">
-        <IconTile icon="award" tone="warning" />
-        <View className="flex-1">
-          <Text role="heading" aria-level={2} variant="heading">
-            {t('scoreboard:score')}
-          </Text>
-          <Text variant="caption" tone="neutral">
-            {rank === null ? t('noActivity') : t('rank', { rank, rankedMhvCount })}
-          </Text>
-        </View>
-        <Text variant="display">{formatNumber(score.score)}</Text>
-      </View>
+    <SectionCard title={t('history.title')}>
+      <QueryBoundary query={query} skeleton={<Skeleton className="h-36" />}>
+        {(scores) => <ScoreChart scores={scores} {...selection} />}
+      </QueryBoundary>
       <Divider />
-      <ScoreFigures score={score} />
-    </Card>
+      <Text variant="label" className="-mb-1">
+        {formatMonth(selection.selectedMonth)}
+      </Text>
+      <ScoreFigures score={profile.score} />
+    </SectionCard>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 const DIRECTION_CLASSES = {
   horizontal: 'h-2 flex-row rounded-full',
-  vertical: 'h-24 w-5 flex-col-reverse rounded-md',
+  vertical: 'h-20 w-5 flex-col-reverse rounded-md',
 };
 
 interface ScoreBarProps {

@@ -16,10 +16,10 @@ export function ScoreFigures({ score }: { score: MhvScore }): ReactElement {
   const { t } = useTranslation('scoreboard');
   const { formatNumber } = useFormat();
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-1">
+    <View className="flex-row flex-wrap justify-between gap-1">
       {FIGURES.map(({ field, tone }) => (
-        <View key={field} className="flex-row items-center gap-1.5">
-          <Text variant="title" tone={tone} className="min-w-6 text-center">
+        <View key={field} className="flex-row items-center gap-1">
+          <Text variant="heading" tone={tone} className="min-w-5 text-center">
             {formatNumber(score[field])}
           </Text>
           <Text variant="small" tone="neutral" className="leading-[17px]">

@@ -39,10 +39,12 @@ export function ScoreboardCard({ row, maxScore, onPress }: ScoreboardCardProps):
           {!mhv.active && <InactivePill />}
         </View>
         <View className="-mr-1 flex-row items-center gap-1">
-          <Text variant="caption" tone="neutral" className="mr-0.5">
-            {t('score')}
-          </Text>
-          <Text variant="headline">{formatNumber(score)}</Text>
+          <View className="-my-1 items-center">
+            <Text variant="headline">{formatNumber(score)}</Text>
+            <Text variant="small" tone="neutral" className="-mt-2">
+              {t('score')}
+            </Text>
+          </View>
           <Icon name="chevron-right" size={18} tone="neutral" />
         </View>
       </View>

@@ -28,7 +28,8 @@ interface ListCardItemProps {
 /** Wraps each row of a virtualized list so that together they look like a ListCard. */
 export function ListCardItem({ isFirst, isLast, children }: ListCardItemProps): ReactElement {
   const topClass = isFirst ? 'rounded-t-card pt-1' : '';
-  const bottomClass = isLast ? 'rounded-b-card pb-1' : '';
+  // Rows overlap by a pixel, so that FlashList's rounded offsets leave no gap in the card.
+  const bottomClass = isLast ? 'rounded-b-card pb-1' : '-mb-px pb-px';
   return (
     <View className={`bg-card ${topClass} ${bottomClass}`}>
       {!isFirst && <Divider className="mx-3.5" />}

@@ -8,6 +8,7 @@ import { HistoryNotice } from '../../../components/sync/HistoryNotice';
 import { SyncBadge } from '../../../components/sync/SyncBadge';
 import { PillTabs, Screen, TabHeader } from '../../../components/ui';
 import { useMeetingCounts } from '../../../hooks/useMeetingCounts';
+import { useSyncSummary } from '../../../hooks/useSyncSummary';
 
 const statusParameterSchema = approvalStatusSchema.catch('pending');
 
@@ -15,10 +16,11 @@ export default function MeetingsScreen(): ReactElement {
   const { t } = useTranslation(['meetings', 'common']);
   const status = statusParameterSchema.parse(useLocalSearchParams().status);
   const { data: counts } = useMeetingCounts();
+  const hasSynced = Boolean(useSyncSummary().data?.lastSyncAt);
   const tabs = APPROVAL_STATUSES.map((value) => ({
     value,
     label: t(`common:status.${value}`),
-    count: counts?.[value],
+    count: hasSynced ? counts?.[value] : undefined,
   }));
   return (
     <Screen
@@ -32,7 +34,7 @@ export default function MeetingsScreen(): ReactElement {
             value={status}
             onChange={(value) => router.setParams({ status: value })}
           />
-          {status !== 'pending' && <HistoryNotice />}
+          {(status !== 'pending' || !hasSynced) && <HistoryNotice />}
         </>
       }
     >

@@ -7,7 +7,7 @@ import { DisapprovalList } from '../../../../components/mhvs/DisapprovalList';
 import { MhvContactCard } from '../../../../components/mhvs/MhvContactCard';
 import { MhvIncomeCard } from '../../../../components/mhvs/MhvIncomeCard';
 import { MhvScoreCard } from '../../../../components/mhvs/MhvScoreCard';
-import { ScoreHistoryCard } from '../../../../components/mhvs/ScoreHistoryCard';
+import { MhvTotalTiles } from '../../../../components/mhvs/MhvTotalTiles';
 import { MonthSelect } from '../../../../components/months/MonthSelect';
 import { HistoryNotice } from '../../../../components/sync/HistoryNotice';
 import { Button, EmptyState, QueryBoundary, Screen, ScreenHeader } from '../../../../components/ui';
@@ -42,10 +42,10 @@ export default function MhvProfileScreen(): ReactElement {
             <>
               <MhvContactCard mhv={profile.mhv} />
               <HistoryNotice hasMonthTotals />
-              <MhvScoreCard profile={profile} />
+              <MhvTotalTiles profile={profile} />
+              <MhvScoreCard profile={profile} selectedMonth={month} onSelectMonth={selectMonth} />
               <MhvIncomeCard groups={profile.incomeGroups} />
               <DisapprovalList profile={profile} onSeeAll={() => openIncome('disapproved')} />
-              <ScoreHistoryCard mhvId={id} selectedMonth={month} onSelectMonth={selectMonth} />
             </>
           ) : (
             <EmptyState

@@ -4,42 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
-import { useScoreHistory } from '../../hooks/useMhvProfile';
 import type { MonthScore } from '../../services/mhvs/mhv-profile';
 import { ScoreBar } from '../scoreboard/ScoreBar';
-import { Card, QueryBoundary, Skeleton, Text } from '../ui';
+import { Text } from '../ui';
 
 // The largest scale at which six month names fit across a 320 dp screen.
 const MAX_LABEL_SCALE = 1.15;
 
-interface MonthSelectionProps {
+export interface MonthSelectionProps {
   selectedMonth: CalendarMonth;
   onSelectMonth: (month: CalendarMonth) => void;
 }
 
-export function ScoreHistoryCard({
-  mhvId,
-  ...selection
-}: MonthSelectionProps & { mhvId: string }): ReactElement {
-  const { t } = useTranslation('mhvs');
-  const query = useScoreHistory(mhvId, selection.selectedMonth);
-  return (
-    <Card className="gap-2.5">
-      <Text role="heading" aria-level={2} variant="heading">
-        {t('history.title')}
-      </Text>
-      <QueryBoundary query={query} skeleton={<Skeleton className="h-40" />}>
-        {(scores) => <ScoreChart scores={scores} {...selection} />}
-      </QueryBoundary>
-      <View className="flex-row flex-wrap justify-center gap-x-4">
-        <LegendItem fillClass="bg-primary" label={t('history.referralPoints')} />
-        <LegendItem fillClass="bg-success" label={t('history.meetingPoints')} />
-      </View>
-    </Card>
-  );
-}
-
-function ScoreChart({
+export function ScoreChart({
   scores,
   selectedMonth,
   onSelectMonth,
@@ -76,17 +53,6 @@ function ScoreChart({
           </Pressable>
         );
       })}
-    </View>
-  );
-}
-
-function LegendItem({ fillClass, label }: { fillClass: string; label: string }): ReactElement {
-  return (
-    <View className="flex-row items-center gap-1.5">
-      <View className={`h-2.5 w-2.5 rounded-full ${fillClass}`} />
-      <Text variant="caption" tone="neutral">
-        {label}
-      </Text>
     </View>
   );
 }

@@ -9,8 +9,11 @@ import { getEndPosition } from '../db/paging';
 import { formatPullCursor, parsePullCursor } from './cursor';
 import { readFirstPage, readNextPage } from './pull-pages';
 import { assertSeenIssued, assertStampIssued, selectNewestStamp } from './stamps';
+import type { SyncTimeRecorder } from './sync-times';
 
-const LAST_SYNC_RESOLUTION_MS = 60_000;
+interface PullContext extends PagingContext {
+  recordSyncTime: SyncTimeRecorder;
+}
 
 interface PullSession extends Session {
   newestStamp: string;
@@ -43,16 +46,6 @@ async function authenticatePull(
   return session;
 }
 
-async function recordSyncTime(database: Database, session: Session, now: Date): Promise<void> {
-  const { providerId, lastSyncAt } = session;
-  if (lastSyncAt && now.getTime() - Date.parse(lastSyncAt) < LAST_SYNC_RESOLUTION_MS) return;
-  await database
-    .updateTable('providers')
-    .set({ lastSyncAt: now.toISOString() })
-    .where('id', '=', providerId)
-    .execute();
-}
-
 function readPage(
   { database, pageSize }: PagingContext,
   clinicId: string,
@@ -82,7 +75,7 @@ function omitEmptyLists(records: Partial<PullResponse>): Partial<PullResponse> {
 }
 
 export async function pullRecords(
-  context: PagingContext,
+  context: PullContext,
   token: string,
   query: PullQuery,
 ): Promise<PullResponse> {
@@ -95,6 +88,6 @@ export async function pullRecords(
     ? { since: newestStamp, seen: newestStamp, more: false }
     : await readPage(context, clinicId, query);
 
-  await recordSyncTime(context.database, session, now);
+  context.recordSyncTime(session);
   return { ...page, incentiveRates, serverTime: now.toISOString() };
 }

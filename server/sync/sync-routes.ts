@@ -11,6 +11,7 @@ import type { PagingContext } from '../context';
 import { describeResponses } from '../http/openapi';
 import { pullRecords } from './pull';
 import { pushChanges } from './push';
+import { createSyncTimeRecorder } from './sync-times';
 
 // Fits a full batch of the largest valid changes, so that no outbox is ever too large to send.
 const PUSH_BODY_LIMIT_BYTES = 24 * 1024 * 1024;
@@ -20,6 +21,8 @@ function serializeWithoutNulls(body: unknown): string {
 }
 
 export const syncRoutes: FastifyPluginAsyncZod<PagingContext> = async (server, context) => {
+  const pullContext = { ...context, recordSyncTime: createSyncTimeRecorder(server, context) };
+
   server.get(
     '/sync/pull',
     {
@@ -32,7 +35,7 @@ export const syncRoutes: FastifyPluginAsyncZod<PagingContext> = async (server, c
       },
     },
     // No guard: pullRecords authenticates in the query that reads the clinic's clock.
-    (request) => pullRecords(context, readBearer(request), request.query),
+    (request) => pullRecords(pullContext, readBearer(request), request.query),
   );
 
   server.post(

@@ -6,7 +6,7 @@ import { useFormat } from './useFormat';
 import { useSyncSummary } from './useSyncSummary';
 
 /** The time of the last sync, with the day when it is not today. */
-export function useLastSyncText(wording: 'full' | 'synced' = 'full'): string {
+export function useLastSyncText(wording: 'full' | 'short' | 'synced' = 'full'): string {
   const { t } = useTranslation('sync');
   const { formatShortDate, formatTime } = useFormat();
   const today = useTimeStore((state) => state.today);

@@ -44,7 +44,7 @@ test.describe('the 30 days', () => {
     await openSyncStatus(page);
     await getButton(page, 'Sync Now').click();
 
-    await expect(page.getByText('That try did not get through')).toBeVisible();
+    await expect(page.getByText('The last try did not get through')).toBeVisible();
     await expect(page.getByText('Waiting to be sent (1)')).toBeVisible();
   });
 
@@ -70,7 +70,7 @@ test.describe('the 30 days', () => {
     await network.goOnline();
     const signInResponse = page.waitForResponse('**/auth/sign-in');
 
-    await getButton(page, 'Renew now').click();
+    await getButton(page, /Your sign-in ends/).click();
     await submitRenewal(page, clinic.password);
 
     await expect(page.getByText('Renewed for 30 days')).toBeVisible();
@@ -187,7 +187,7 @@ test.describe('on a shared phone', () => {
     await submitSignInForm(page, clinic.colleague, 'en');
     await expect(getButton(page, '1 waiting to sync')).toBeVisible();
 
-    await getButton(page, 'Review and send').click();
+    await getButton(page, /Review and send/).click();
     await expect(getVisibleText(page, `by ${clinic.provider.name}`)).toBeVisible();
     expect(await clinic.getRecord('referrals', id)).toMatchObject({ status: 'pending' });
     await getButton(page, 'Send').click();

@@ -23,7 +23,7 @@ function getNotice(page, text) {
 test.describe('the sync badge', () => {
   test('goes from Offline through Syncing to Synced', async ({ page, clinic, network }) => {
     await queueApproval(page, clinic, network);
-    await expect(getButton(page, /^Offline Last sync at \d\d:\d\d$/)).toBeVisible();
+    await expect(getButton(page, /^Offline Last sync \d\d:\d\d$/)).toBeVisible();
     const pushRoute = new Promise((resolve) => page.route('**/sync/push', resolve));
 
     await network.goOnline();
@@ -40,7 +40,7 @@ test.describe('the sync badge', () => {
     await page.clock.setSystemTime(addHours(new Date(), 48));
     await page.reload();
 
-    await expect(getButton(page, /Last sync \d+ \w{3}, \d\d:\d\d$/)).toBeVisible();
+    await expect(getButton(page, /Last sync \d+ \w{3}$/)).toBeVisible();
   });
 
   test('opens Sync Status', async ({ page, clinic }) => {
@@ -99,7 +99,7 @@ test.describe('a sync error', () => {
     await queueApproval(page, clinic, network);
     await openSyncStatus(page);
     await getButton(page, 'Sync Now').click();
-    await expect(page.getByText('That try did not get through')).toBeVisible();
+    await expect(page.getByText('The last try did not get through')).toBeVisible();
 
     await getButton(page, 'Back').click();
 
@@ -114,7 +114,7 @@ test('a new conflict shows a toast that opens Sync Status', async ({ page, clini
 
   await network.goOnline();
   await expect(getButton(page, '1 to review')).toBeVisible();
-  await page.getByText('Tap to see why').click();
+  await getNotice(page, '1 record needs your review').click();
 
   await expect(page.getByRole('heading', { name: 'Needs your review (1)' })).toBeVisible();
 });

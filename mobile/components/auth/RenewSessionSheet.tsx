@@ -52,7 +52,7 @@ function RenewSessionForm({ onRenewed }: { onRenewed: () => void }): ReactElemen
         control={control}
         name="password"
         label={t('password')}
-        hint={provider.name}
+        hint={t('renew.account', { name: provider.name })}
         onSubmitEditing={submitForm}
       />
       <AuthErrorNotice

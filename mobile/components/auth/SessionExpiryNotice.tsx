@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useClinicServices } from '../../contexts/ClinicServicesContext';
 import { countRemainingSessionDays, isSessionExpiringSoon } from '../../services/session';
 import { useTimeStore } from '../../stores/time-store';
-import { Notice } from '../ui';
+import { Banner } from '../ui';
 import { RenewSessionSheet } from './RenewSessionSheet';
 
 export function SessionExpiryNotice(): ReactElement | null {
@@ -15,12 +15,12 @@ export function SessionExpiryNotice(): ReactElement | null {
   if (!isSessionExpiringSoon(session, now)) return null;
   return (
     <>
-      <Notice
+      <Banner
         tone="warning"
         icon="key"
         title={t('expiry.title', { count: countRemainingSessionDays(session, now) })}
         text={t('expiry.text')}
-        action={{ label: t('expiry.action'), onPress: () => setIsRenewing(true) }}
+        onPress={() => setIsRenewing(true)}
       />
       <RenewSessionSheet visible={isRenewing} onClose={() => setIsRenewing(false)} />
     </>

@@ -22,7 +22,7 @@ export function SignedOutNotice(): ReactElement | null {
       tone="warning"
       icon="log-out"
       title={title}
-      text={`${t('signedOut.unsent', { count })} ${advice}`}
+      text={`${advice} ${t('signedOut.unsent', { count })}`}
       action={{ label: t('sync:openStatus'), onPress: () => router.navigate('/unsent-changes') }}
     />
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IS_BROWSER, reloadPage } from '../../lib/platform/browser-page';
+import { IS_BROWSER, reloadApp } from '../../lib/platform/browser-page';
 import { EmptyState, ErrorState, Screen } from '../ui';
 
 export function DatabaseErrorScreen({ onRetry }: { onRetry: () => void }): ReactElement {
@@ -15,7 +15,7 @@ export function DatabaseErrorScreen({ onRetry }: { onRetry: () => void }): React
           tone="warning"
           title={t('otherTab.title')}
           text={t('otherTab.text')}
-          action={{ label: t('otherTab.action'), onPress: reloadPage }}
+          action={{ label: t('otherTab.action'), onPress: reloadApp }}
         />
       ) : (
         <ErrorState title={t('database.title')} text={t('database.text')} onRetry={onRetry} />

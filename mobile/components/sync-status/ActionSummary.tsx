@@ -28,16 +28,14 @@ export function ActionSummary({ status, authorId, time, tone }: ActionSummaryPro
       <Text bold tone={tone}>
         {t(`status.${status}`)}
       </Text>
-      <View className="flex-row flex-wrap gap-x-2">
-        {authorId !== null && (
-          <Text variant="caption" tone={tone ?? 'neutral'} className="shrink">
-            {getAuthorText(authorId)}
-          </Text>
-        )}
-        <Text variant="caption" tone={tone ?? 'neutral'} className="shrink">
-          {timeText}
+      {authorId !== null && (
+        <Text variant="caption" tone={tone ?? 'neutral'}>
+          {getAuthorText(authorId)}
         </Text>
-      </View>
+      )}
+      <Text variant="caption" tone={tone ?? 'neutral'}>
+        {timeText}
+      </Text>
     </View>
   );
 }

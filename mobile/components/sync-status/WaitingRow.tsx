@@ -7,27 +7,18 @@ import { openSource } from '../sync/navigation';
 import { Text } from '../ui';
 import { ChangeRow } from './ChangeRow';
 
-function findDelayCause({
-  status,
-  attempts,
-}: SourceEntry): 'flagged' | 'blocked' | 'retrying' | null {
-  if (status === 'flagged' || status === 'blocked') return status;
-  return attempts > 0 ? 'retrying' : null;
-}
-
 export function WaitingRow({ entry }: { entry: SourceEntry }): ReactElement {
   const { t } = useTranslation('syncStatus');
-  const { change, source, attempts } = entry;
-  const delayCause = findDelayCause(entry);
+  const { change, source, status, attempts } = entry;
   return (
     <ChangeRow
       summary={summarizeChange(change)}
       name={source.name}
       onPress={source.name ? () => openSource(source) : undefined}
     >
-      {delayCause && (
-        <Text variant="caption" tone={delayCause === 'flagged' ? 'danger' : 'warning'}>
-          {t(`waiting.${delayCause}`, { attempts })}
+      {(status === 'flagged' || status === 'blocked') && (
+        <Text variant="caption" tone={status === 'flagged' ? 'danger' : 'warning'}>
+          {t(`waiting.${status}`, { attempts })}
         </Text>
       )}
     </ChangeRow>

@@ -11,7 +11,6 @@ import { openSyncStatus } from './navigation';
 import { OfflineLabel } from './OfflineLabel';
 
 const PHASE_APPEARANCE = {
-  offline: { tone: 'warning', icon: 'wifi-off' },
   syncing: { tone: 'primary', icon: 'refresh-cw' },
   review: { tone: 'danger', icon: 'alert-circle' },
   waiting: { tone: 'warning', icon: 'upload-cloud' },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { SessionExpiryNotice } from '../auth/SessionExpiryNotice';
-import { Notice } from '../ui';
+import { Banner } from '../ui';
 import { HistoryNotice } from './HistoryNotice';
 import { openSyncStatus } from './navigation';
 import { SyncErrorNotice } from './SyncErrorNotice';
@@ -15,20 +15,23 @@ export function SyncNotices(): ReactElement {
   const { reviewCount = 0, heldCount = 0 } = useSyncSummary().data ?? {};
   return (
     <>
-      <SyncErrorNotice action={{ label: t('openStatus'), onPress: openSyncStatus }} />
+      <SyncErrorNotice onPress={openSyncStatus} />
       {reviewCount > 0 && (
-        <Notice
+        <Banner
           tone="danger"
+          icon="alert-circle"
           title={t('review.title', { count: reviewCount })}
-          action={{ label: t('review.action'), onPress: openSyncStatus }}
+          text={t('review.tapHint')}
+          onPress={openSyncStatus}
         />
       )}
       {heldCount > 0 && (
-        <Notice
+        <Banner
           tone="primary"
           icon="users"
           title={t('held.notice', { count: heldCount })}
-          action={{ label: t('held.review'), onPress: openSyncStatus }}
+          text={t('held.review')}
+          onPress={openSyncStatus}
         />
       )}
       <SessionExpiryNotice />

@@ -1,4 +1,5 @@
 export * from './Avatar';
+export * from './Banner';
 export * from './Button';
 export * from './CallButton';
 export * from './Card';

@@ -8,6 +8,7 @@ export function setPageMetadata(title: string, languageCode: string): void {
   document.documentElement.lang = languageCode;
 }
 
-export function reloadPage(): void {
-  window.location.reload();
+/** Loads the app afresh at its first screen. */
+export function reloadApp(): void {
+  window.location.replace('/');
 }

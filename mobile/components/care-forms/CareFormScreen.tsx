@@ -1,7 +1,7 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useFormState, type Path, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { useDraft } from '../../hooks/useDraft';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
@@ -45,6 +45,16 @@ export function CareFormScreen<Entity extends DraftEntity, Output>({
   const [scroller] = useState(createFieldScroller);
   const contextValue = useMemo(() => ({ history, scroller }), [history, scroller]);
 
+  const { control, getFieldState } = form;
+  const { submitCount } = useFormState({ control });
+
+  // An effect, so that the error texts are laid out before the scroll.
+  useEffect(() => {
+    void scroller.scrollToFirstMatch(
+      (name) => getFieldState(name as Path<DraftValues[Entity]>).invalid,
+    );
+  }, [getFieldState, scroller, submitCount]);
+
   function closeForm(outcome: SubmitOutcome): void {
     returnToReferral(referralId);
     showToast(
@@ -54,10 +64,13 @@ export function CareFormScreen<Entity extends DraftEntity, Output>({
     );
   }
 
-  const submitForm = form.handleSubmit(
-    (values) => write.submit({ id: recordId, referralId, form: values }, closeForm),
-    scroller.scrollToFirstError,
-  );
+  function submitForm(): void {
+    // The keyboard would cover the chips that can fill a field with an error.
+    Keyboard.dismiss();
+    void form.handleSubmit((values) =>
+      write.submit({ id: recordId, referralId, form: values }, closeForm),
+    )();
+  }
 
   return (
     <Screen
@@ -72,7 +85,7 @@ export function CareFormScreen<Entity extends DraftEntity, Output>({
       footer={
         <>
           <WriteErrorNotice error={write.error} />
-          <Button variant={submitVariant} label={submitLabel} onPress={() => void submitForm()} />
+          <Button variant={submitVariant} label={submitLabel} onPress={submitForm} />
         </>
       }
     >

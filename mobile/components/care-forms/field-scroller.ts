@@ -1,5 +1,4 @@
-import { get, type FieldErrors } from 'react-hook-form';
-import { Keyboard, type ScrollView, type View } from 'react-native';
+import type { ScrollView, View } from 'react-native';
 
 const SCROLL_MARGIN = 12;
 
@@ -9,7 +8,12 @@ export interface FieldScroller {
   setContentView(view: View | null): void;
   setFieldView(name: string, view: View | null): void;
   scrollToField(name: string): Promise<void>;
-  scrollToFirstError(errors: FieldErrors): Promise<void>;
+  /** Scrolls to the topmost field that `predicate` accepts, if there is one. */
+  scrollToFirstMatch(predicate: (name: string) => boolean): Promise<void>;
+}
+
+function measureTop(view: View, ancestor: View): Promise<number> {
+  return new Promise((resolve) => view.measureLayout(ancestor, (_left, top) => resolve(top)));
 }
 
 export function createFieldScroller(): FieldScroller {
@@ -17,15 +21,13 @@ export function createFieldScroller(): FieldScroller {
   let scrollView: ScrollView | null = null;
   let contentView: View | null = null;
 
-  function measureTop(name: string): Promise<number> {
-    return new Promise((resolve) => {
-      if (contentView)
-        fieldViews.get(name)?.measureLayout(contentView, (_left, top) => resolve(top));
-    });
-  }
-
-  async function scrollToTopmost(names: string[]): Promise<void> {
-    const top = Math.min(...(await Promise.all(names.map(measureTop))));
+  async function scrollToFirstMatch(predicate: (name: string) => boolean): Promise<void> {
+    const ancestor = contentView;
+    const matches = [...fieldViews].filter(([name]) => predicate(name));
+    if (!ancestor || matches.length === 0) return;
+    const top = Math.min(
+      ...(await Promise.all(matches.map(([, view]) => measureTop(view, ancestor)))),
+    );
     scrollView?.scrollTo({ y: Math.max(0, top - SCROLL_MARGIN) });
   }
 
@@ -40,11 +42,7 @@ export function createFieldScroller(): FieldScroller {
       if (view) fieldViews.set(name, view);
       else fieldViews.delete(name);
     },
-    scrollToField: (name) => scrollToTopmost([name]),
-    // Focusing the field instead would open the keyboard over the chips that can fill it.
-    scrollToFirstError(errors) {
-      Keyboard.dismiss();
-      return scrollToTopmost([...fieldViews.keys()].filter((name) => get(errors, name)));
-    },
+    scrollToField: (name) => scrollToFirstMatch((fieldName) => fieldName === name),
+    scrollToFirstMatch,
   };
 }

@@ -30,6 +30,8 @@ export interface Formatter {
   formatDigits: (text: string) => string;
   /** 01300-000101. A number that is not a Bangladeshi mobile number keeps its form. */
   formatPhone: (phone: string) => string;
+  /** 26 years, or Under 1 year */
+  formatAge: (ageYears: number) => string;
   /** 08:35 */
   formatTime: (time: Instant) => string;
   /** 21 January 2027 */
@@ -54,6 +56,10 @@ export interface Formatter {
 
 const DATE_LOCALES = { bn, en: enUS };
 const MOBILE_NUMBER = /^(?:\+88)?(01\d{3})(\d{6})$/;
+
+export function convertToFahrenheit(tempC: number): number {
+  return tempC * 1.8 + 32;
+}
 
 export function createFormatter(language: Language): Formatter {
   const t = i18n.getFixedT(language);
@@ -96,6 +102,10 @@ export function createFormatter(language: Language): Formatter {
     formatTaka,
     formatDigits: (text) => localizeDigits(text, language),
     formatPhone: (phone) => localizeDigits(phone.replace(MOBILE_NUMBER, '$1-$2'), language),
+    formatAge: (ageYears) =>
+      ageYears === 0
+        ? t('patient.underOneYear', { ns: 'referral' })
+        : t('years', { count: ageYears }),
     formatTime: (time) => formatInstant(time, 'HH:mm'),
     formatDate: (date) => formatCalendarDate(date, 'd MMMM yyyy'),
     formatShortDate: (date) => formatCalendarDate(date, 'd MMM'),

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DraftStatus } from '../../hooks/useDraft';
+import { useFormat } from '../../hooks/useFormat';
 import { ScreenHeader, StatusPill } from '../ui';
 
 const DRAFT_APPEARANCE = {
@@ -18,7 +19,7 @@ interface CareFormHeaderProps {
 
 export function CareFormHeader({ title, patient, draftStatus }: CareFormHeaderProps): ReactElement {
   const { t } = useTranslation(['careForms', 'common']);
-  const age = t('common:years', { count: patient.ageYears });
+  const age = useFormat().formatAge(patient.ageYears);
   return (
     <ScreenHeader
       title={title}

@@ -19,7 +19,7 @@ it('gives transport, Dhaka time, provider and phone', () => {
     'হ্যাঁ / Yes',
     '১০ জানুয়ারি ২০২৭, ১১:০০\n10 January 2027, 11:00',
     'নাসরিন আক্তার',
-    '+8801300000000',
+    '01300-000000',
   ]);
 });
 
@@ -27,7 +27,7 @@ it("names the phone's owner when a colleague escalated", () => {
   const { transferFields } = buildSlip({ escalation: { providerId: COLLEAGUE.id } });
   expect(listValues(transferFields).slice(2)).toEqual([
     COLLEAGUE.name,
-    '+8801300000000 (নাসরিন আক্তার)',
+    '01300-000000 (নাসরিন আক্তার)',
   ]);
 });
 

@@ -3,13 +3,14 @@ import {
   type Escalation,
   type Patient,
   type Provider,
+  type Timestamp,
   type Vitals,
 } from '@shanko/domain';
 import type { ParseKeys } from 'i18next';
 
 import { i18n } from '../../i18n';
 import { LANGUAGES, type Language } from '../../i18n/languages';
-import { createFormatter } from '../../lib/format';
+import { convertToFahrenheit, createFormatter } from '../../lib/format';
 import { findCurrentCare } from '../care/care-records';
 import type { ReferralDetail } from '../referrals/referral-detail';
 import type { Directory } from '../store/directory';
@@ -36,6 +37,9 @@ export interface Slip {
   replyLabels: string[];
 }
 
+// Phone numbers and vitals are printed once, in the Latin digits that hospital records use.
+const { formatPhone } = createFormatter('en');
+
 function joinLanguages(getText: (language: Language) => string): string {
   return LANGUAGES.map(getText).join(' / ');
 }
@@ -44,7 +48,7 @@ function translate(key: ParseKeys<'slip'>): string {
   return joinLanguages((language) => i18n.getFixedT(language, 'slip')(key));
 }
 
-function formatTime(time: string): string {
+function formatTime(time: Timestamp): string {
   return LANGUAGES.map((language) => createFormatter(language).formatDateAndTime(time)).join('\n');
 }
 
@@ -57,20 +61,20 @@ function listPatientFields(patient: Patient): SlipField[] {
     createField('fields.patient', patient.name),
     createField(
       'fields.age',
-      joinLanguages((lng) => i18n.t('years', { lng, count: patient.ageYears })),
+      joinLanguages((language) => createFormatter(language).formatAge(patient.ageYears)),
     ),
     createField(
       'fields.sex',
-      joinLanguages((lng) => i18n.t(`sex.${patient.sex}`, { lng })),
+      joinLanguages((language) => i18n.getFixedT(language)(`sex.${patient.sex}`)),
     ),
     createField('fields.village', patient.village),
     createField('fields.patientId', patient.id),
-    createField('fields.phone', patient.phone),
+    createField('fields.phone', formatPhone(patient.phone ?? '')),
   ];
 }
 
 function listVitalFields({ tempC, bpSys, bpDia, pulse }: Vitals): SlipField[] {
-  const temperature = tempC ? `${tempC} °C (${(tempC * 1.8 + 32).toFixed(1)} °F)` : null;
+  const temperature = tempC ? `${tempC} °C (${convertToFahrenheit(tempC).toFixed(1)} °F)` : null;
   const bloodPressure = bpSys || bpDia ? `${bpSys ?? '—'}/${bpDia ?? '—'} mmHg` : null;
   return [
     createField('fields.temperature', temperature),
@@ -84,7 +88,8 @@ function listTransferFields(
   { providers }: Directory,
   signedInProvider: Provider,
 ): SlipField[] {
-  const { id, name, phone } = signedInProvider;
+  const { id, name } = signedInProvider;
+  const phone = formatPhone(signedInProvider.phone);
   const author = [...providers, signedInProvider].find(
     (provider) => provider.id === escalation.providerId,
   );

@@ -1,11 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import type { Referral } from '@shanko/domain';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useDiagnosisSearch } from '../../hooks/useDiagnosisSearch';
 import { useValidationMessage } from '../../hooks/useValidationMessage';
-import { suggestDiagnoses } from '../../services/care/suggestions';
+import { rankDiagnoses, suggestDiagnoses } from '../../services/care/suggestions';
 import { useSyncStore } from '../../stores/sync-store';
 import { IconButton, StatusPill, TextField } from '../ui';
 import { useCareFormContext } from './CareFormContext';
@@ -17,8 +18,7 @@ interface DiagnosisFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
   label: string;
-  /** Diagnoses that followed a similar complaint are suggested first. */
-  complaint: string;
+  referral: Referral;
   /** The ICD-11 code of the chosen search result, for a form that stores it. */
   code?: string | null;
   onCodeChange?: (code: string | null) => void;
@@ -29,7 +29,7 @@ export function DiagnosisField<Values extends FieldValues, Output>({
   control,
   name,
   label,
-  complaint,
+  referral,
   code,
   onCodeChange,
 }: DiagnosisFieldProps<Values, Output>): ReactElement {
@@ -41,6 +41,7 @@ export function DiagnosisField<Values extends FieldValues, Output>({
     fieldState,
   } = useController({ control, name });
   const error = useValidationMessage(fieldState.error);
+  const rankedDiagnoses = useMemo(() => rankDiagnoses(history, referral), [history, referral]);
   const [searchQuery, setSearchQuery] = useState('');
   const { status, results } = useDiagnosisSearch(isOnline ? searchQuery : '');
 
@@ -95,7 +96,7 @@ export function DiagnosisField<Values extends FieldValues, Output>({
       {results.length === 0 && !code && (
         <SuggestionChips
           fieldLabel={label}
-          suggestions={suggestDiagnoses(history, { complaint, typedText: text })}
+          suggestions={suggestDiagnoses(rankedDiagnoses, text)}
           onChoose={chooseDiagnosis}
         />
       )}

@@ -80,7 +80,7 @@ export function EscalateForm({ setup }: { setup: CareFormSetup<'escalation'> }):
         control={control}
         name="provisionalDiagnosis"
         label={t('escalation.diagnosis')}
-        complaint={setup.detail.referral.reason}
+        referral={setup.detail.referral}
       />
       <SentenceField
         control={control}

@@ -58,7 +58,7 @@ export function ServeForm({ setup }: { setup: CareFormSetup<'service'> }): React
         control={control}
         name="diagnosisText"
         label={t('service.diagnosis')}
-        complaint={detail.referral.reason}
+        referral={detail.referral}
         code={diagnosisCode}
         onCodeChange={(code) => form.setValue('diagnosisCode', code)}
       />

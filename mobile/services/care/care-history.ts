@@ -1,6 +1,6 @@
 import { foldForSearch } from '@shanko/domain';
 
-import { decodeJson, decodeRows } from '../../lib/database/json';
+import { decodeJson } from '../../lib/database/json';
 import type { LocalDatabase } from '../../lib/database/schema';
 
 /** Bounds the read, so that a form opens equally fast in a clinic of any size. */
@@ -14,11 +14,16 @@ export interface Term {
 
 /** One earlier service or escalation of this clinic. */
 export interface CareHistoryEntry {
-  complaint: Term;
+  /** The complaint together with the symptoms that the MHV reported. */
+  presentation: Term;
   diagnosis: Term;
   treatment: Term;
   advice: Term;
   medicines: { name: Term; dose: Term; days: Term }[];
+}
+
+export function describePresentation(complaint: string, symptoms: string[]): string {
+  return [complaint, ...symptoms].join(' ');
 }
 
 // Folding is the slow step, and a clinic repeats the same few texts.
@@ -35,22 +40,27 @@ function createTermFactory(): (text: string) => Term {
 export async function loadServiceHistory(database: LocalDatabase): Promise<CareHistoryEntry[]> {
   const rows = await database
     .selectFrom('services')
-    .select('data')
+    .leftJoin('referrals', 'referrals.id', 'services.referralId')
+    .select(['services.data as service', 'referrals.data as referral'])
     .orderBy('servedAt', 'desc')
     .limit(MAX_HISTORY_LENGTH)
     .execute();
   const toTerm = createTermFactory();
-  return decodeRows(rows).map((service) => ({
-    complaint: toTerm(service.complaint),
-    diagnosis: toTerm(service.diagnosisText),
-    treatment: toTerm(service.treatment),
-    advice: toTerm(service.advice ?? ''),
-    medicines: service.medicines.map(({ name, dose, days }) => ({
-      name: toTerm(name),
-      dose: toTerm(dose),
-      days: toTerm(String(days)),
-    })),
-  }));
+  return rows.map((row) => {
+    const service = decodeJson(row.service);
+    const symptoms = row.referral ? decodeJson(row.referral).symptoms : [];
+    return {
+      presentation: toTerm(describePresentation(service.complaint, symptoms)),
+      diagnosis: toTerm(service.diagnosisText),
+      treatment: toTerm(service.treatment),
+      advice: toTerm(service.advice ?? ''),
+      medicines: service.medicines.map(({ name, dose, days }) => ({
+        name: toTerm(name),
+        dose: toTerm(dose),
+        days: toTerm(String(days)),
+      })),
+    };
+  });
 }
 
 /** The escalations of the most recent referrals, newest first. */
@@ -71,8 +81,9 @@ export async function loadEscalationHistory(database: LocalDatabase): Promise<Ca
   const toTerm = createTermFactory();
   return rows.map((row) => {
     const escalation = decodeJson(row.escalation);
+    const { reason, symptoms } = decodeJson(row.referral);
     return {
-      complaint: toTerm(decodeJson(row.referral).reason),
+      presentation: toTerm(describePresentation(reason, symptoms)),
       diagnosis: toTerm(escalation.provisionalDiagnosis),
       treatment: toTerm(escalation.pretransferTreatment ?? ''),
       advice: toTerm(''),

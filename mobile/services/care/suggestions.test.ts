@@ -10,6 +10,7 @@ import {
 import { createTestContext } from '../../../test/support/synced-phone';
 import { loadEscalationHistory, loadServiceHistory, MAX_HISTORY_LENGTH } from './care-history';
 import {
+  rankDiagnoses,
   suggestDiagnoses,
   suggestMedicineNames,
   suggestMedicineOptions,
@@ -42,16 +43,33 @@ async function loadHistory(serviceFields = [FEVER, FEVER, DIARRHOEA]) {
 }
 
 describe('diagnoses', () => {
-  it('ranks by frequency when no complaint is similar', async () => {
-    expect(suggestDiagnoses(await loadHistory(), { complaint: 'কাশি', typedText: '' })).toEqual([
-      'Fever',
+  function listDiagnoses(history, referral = { reason: 'কাশি', symptoms: [] }) {
+    return suggestDiagnoses(rankDiagnoses(history, referral), '');
+  }
+
+  it('matches by symptoms when the complaint is worded differently', async () => {
+    const { database } = await createTestContext({
+      referrals: [buildReferral({ id: 'referral-2', status: 'served', symptoms: ['বমি'] })],
+      services: [
+        buildService({ ...FEVER, id: 'service-1' }),
+        buildService({ ...FEVER, id: 'service-2' }),
+        buildService({ ...DIARRHOEA, id: 'service-3', referralId: 'referral-2' }),
+      ],
+    });
+    const referral = { reason: 'পেট খারাপ', symptoms: ['বমি'] };
+    expect(listDiagnoses(await loadServiceHistory(database), referral)).toEqual([
       'Diarrhoea',
+      'Fever',
     ]);
   });
 
+  it('ranks by frequency when no complaint is similar', async () => {
+    expect(listDiagnoses(await loadHistory())).toEqual(['Fever', 'Diarrhoea']);
+  });
+
   it('ranks the diagnosis of a similar complaint first', async () => {
-    const query = { complaint: 'সকাল থেকে পাতলা পায়খানা', typedText: '' };
-    expect(suggestDiagnoses(await loadHistory(), query)).toEqual(['Diarrhoea', 'Fever']);
+    const referral = { reason: 'সকাল থেকে পাতলা পায়খানা', symptoms: [] };
+    expect(listDiagnoses(await loadHistory(), referral)).toEqual(['Diarrhoea', 'Fever']);
   });
 
   it('merges spellings that differ in case and spaces, and offers the newest', async () => {
@@ -59,12 +77,12 @@ describe('diagnoses', () => {
       { diagnosisText: 'viral  fever' },
       { diagnosisText: 'Viral fever' },
     ]);
-    expect(suggestDiagnoses(history, { complaint: '', typedText: '' })).toEqual(['Viral fever']);
+    expect(listDiagnoses(history)).toEqual(['Viral fever']);
   });
 
   it('reads only the most recent services', async () => {
     const history = await loadHistory([DIARRHOEA, ...Array(MAX_HISTORY_LENGTH).fill(FEVER)]);
-    expect(suggestDiagnoses(history, { complaint: '', typedText: '' })).toEqual(['Fever']);
+    expect(listDiagnoses(history)).toEqual(['Fever']);
   });
 
   it('offers earlier provisional diagnoses for an escalation', async () => {
@@ -73,7 +91,7 @@ describe('diagnoses', () => {
       escalations: [buildEscalation()],
     });
     const history = await loadEscalationHistory(database);
-    expect(suggestDiagnoses(history, { complaint: '', typedText: '' })).toEqual(['নিউমোনিয়া']);
+    expect(listDiagnoses(history)).toEqual(['নিউমোনিয়া']);
   });
 });
 

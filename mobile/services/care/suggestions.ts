@@ -1,6 +1,6 @@
-import { foldForSearch } from '@shanko/domain';
+import { foldForSearch, type Referral } from '@shanko/domain';
 
-import type { CareHistoryEntry, Term } from './care-history';
+import { describePresentation, type CareHistoryEntry, type Term } from './care-history';
 
 const MAX_DIAGNOSES = 3;
 const MAX_SENTENCES = 2;
@@ -31,18 +31,8 @@ function listCompletions(terms: Term[], typedText: string): string[] {
   return matches.some(({ key }) => key === typedKey) ? [] : matches.map(({ text }) => text);
 }
 
-function splitWords(foldedText: string): string[] {
-  return foldedText.split(WORD_SEPARATORS).filter((word) => word.length > 1);
-}
-
-/** The entries whose complaint has the most words in common with `complaint`. */
-function filterByComplaint(history: CareHistoryEntry[], complaint: string): CareHistoryEntry[] {
-  const words = new Set(splitWords(foldForSearch(complaint)));
-  const sharedWordCounts = history.map(
-    (entry) => splitWords(entry.complaint.key).filter((word) => words.has(word)).length,
-  );
-  const highestCount = Math.max(1, ...sharedWordCounts);
-  return history.filter((_entry, index) => sharedWordCounts[index] === highestCount);
+function listDistinctWords(foldedText: string): string[] {
+  return [...new Set(foldedText.split(WORD_SEPARATORS))].filter((word) => word.length > 1);
 }
 
 function filterByDiagnosis(history: CareHistoryEntry[], diagnosis: string): CareHistoryEntry[] {
@@ -50,14 +40,24 @@ function filterByDiagnosis(history: CareHistoryEntry[], diagnosis: string): Care
   return history.filter((entry) => entry.diagnosis.key === diagnosisKey);
 }
 
-export function suggestDiagnoses(
+/** Those that followed the most similar complaint and symptoms first, then the most frequent. */
+export function rankDiagnoses(
   history: CareHistoryEntry[],
-  { complaint, typedText }: { complaint: string; typedText: string },
-): string[] {
-  const terms = [filterByComplaint(history, complaint), history].flatMap((entries) =>
-    rankByFrequency(entries.map((entry) => entry.diagnosis)),
-  );
-  return listCompletions(terms, typedText).slice(0, MAX_DIAGNOSES);
+  { reason, symptoms }: Pick<Referral, 'reason' | 'symptoms'>,
+): Term[] {
+  const words = listDistinctWords(foldForSearch(describePresentation(reason, symptoms)));
+  const scoresByKey = new Map<string, number>();
+  const getScore = ({ key }: Term): number => scoresByKey.get(key) ?? 0;
+  for (const { presentation, diagnosis } of history) {
+    const sharedWords = listDistinctWords(presentation.key).filter((word) => words.includes(word));
+    scoresByKey.set(diagnosis.key, Math.max(getScore(diagnosis), sharedWords.length));
+  }
+  const diagnoses = rankByFrequency(history.map((entry) => entry.diagnosis));
+  return diagnoses.sort((first, second) => getScore(second) - getScore(first));
+}
+
+export function suggestDiagnoses(rankedDiagnoses: Term[], typedText: string): string[] {
+  return listCompletions(rankedDiagnoses, typedText).slice(0, MAX_DIAGNOSES);
 }
 
 interface SuggestionQuery {

@@ -1,14 +1,13 @@
+import { router } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type Path, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
+import { useCareWrite, type SaveCare } from '../../hooks/useCareWrite';
 import { useDraft } from '../../hooks/useDraft';
-import { useLocalWrite } from '../../hooks/useLocalWrite';
 import { showToast } from '../../lib/toast';
 import type { CareFormSetup } from '../../services/care/open-care-form';
-import type { ClinicContext } from '../../services/dependencies';
-import type { CareSubmission } from '../../services/referrals/referral-actions';
 import type { DraftEntity, DraftValues } from '../../services/store/drafts';
 import type { SubmitOutcome } from '../../services/sync/submit-change';
 import { WriteErrorNotice } from '../sync/WriteErrorNotice';
@@ -21,7 +20,7 @@ import { returnToReferral } from './navigation';
 interface CareFormScreenProps<Entity extends DraftEntity, Output> {
   setup: CareFormSetup<Entity>;
   form: UseFormReturn<DraftValues[Entity], unknown, Output>;
-  saveCare: (context: ClinicContext, submission: CareSubmission<Output>) => Promise<SubmitOutcome>;
+  saveCare: SaveCare<Output>;
   submitLabel: string;
   submitVariant?: 'primary' | 'danger';
   children: ReactNode;
@@ -41,7 +40,7 @@ export function CareFormScreen<Entity extends DraftEntity, Output>({
   const entity: DraftEntity = setup.draftKey.entity;
   const referralId = detail.referral.id;
   const draftStatus = useDraft(setup, form.subscribe);
-  const write = useLocalWrite(saveCare);
+  const write = useCareWrite(saveCare);
   const [scroller] = useState(createFieldScroller);
   const contextValue = useMemo(() => ({ history, scroller }), [history, scroller]);
 
@@ -60,7 +59,12 @@ export function CareFormScreen<Entity extends DraftEntity, Output>({
     showToast(
       outcome === 'applied'
         ? { title: t(`${entity}.saved`) }
-        : { tone: 'warning', title: t('conflict.title'), text: t('conflict.text') },
+        : {
+            tone: 'warning',
+            title: t('conflict.title'),
+            text: t('conflict.text'),
+            onPress: () => router.navigate('/sync-status'),
+          },
     );
   }
 

@@ -33,7 +33,7 @@ export function DaysField({ control, index }: MedicineFieldProps): ReactElement 
       <View
         role="group"
         aria-label={t('medicine.days')}
-        className="flex-row flex-wrap items-center gap-2"
+        className="flex-row flex-wrap items-center gap-1.5"
       >
         <OptionChips options={options} value={days} onChoose={onChange} />
         <TextField

@@ -2,10 +2,11 @@ import { toAsciiDigits } from '@shanko/domain';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useValidationMessage } from '../../hooks/useValidationMessage';
 import { suggestMedicineOptions } from '../../services/care/suggestions';
-import { Chip, ChipGroup, Field, TextField } from '../ui';
+import { Chip, Field, TextField } from '../ui';
 import { useCareFormContext } from './CareFormContext';
 import { OptionChips } from './OptionChips';
 import type { MedicineFieldProps } from './service-field-props';
@@ -38,14 +39,14 @@ export function DoseField({ control, index }: MedicineFieldProps): ReactElement 
       label={t('medicine.dose')}
       error={error && !isFreeText ? t('medicine.chooseDose') : error}
     >
-      <ChipGroup label={t('medicine.dose')}>
+      <View role="group" aria-label={t('medicine.dose')} className="flex-row flex-wrap gap-1.5">
         <OptionChips options={options} value={isFreeText ? '' : dose} onChoose={chooseOption} />
         <Chip
           label={t('medicine.otherDose')}
           selected={isFreeText}
           onPress={() => setIsOtherChosen(true)}
         />
-      </ChipGroup>
+      </View>
       {isFreeText && (
         <TextField
           label={t('medicine.dose')}

@@ -1,6 +1,6 @@
 import type { ScrollView, View } from 'react-native';
 
-const SCROLL_MARGIN = 12;
+const SCROLL_MARGIN = 6;
 
 /** Scrolls a form to its fields, which register under their react-hook-form names. */
 export interface FieldScroller {

@@ -7,7 +7,7 @@ import { Card, DetailField, Icon, Text } from '../ui';
 interface SlipCardProps {
   title?: string;
   fields: SlipField[];
-  /** Puts short fields side by side. */
+  /** Puts one-line fields side by side. */
   hasColumns?: boolean;
 }
 
@@ -24,7 +24,7 @@ function SlipCard({ title, fields, hasColumns = false }: SlipCardProps): ReactEl
           key={label}
           label={label}
           value={value}
-          className={hasColumns ? 'w-1/2 pr-2' : 'w-full'}
+          className={hasColumns && !value.includes('\n') ? 'w-1/2 pr-2' : 'w-full'}
         />
       ))}
     </Card>

@@ -1,28 +1,40 @@
-import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
-
 import {
-  countInboxRows,
-  listInboxRows,
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import { useClinicServices } from '../contexts/ClinicServicesContext';
+import { LOCAL_QUERY_KEY } from '../lib/query-client';
+import {
+  loadInboxPage,
   summarizeOpenReferrals,
-  type InboxCounts,
   type InboxFilter,
-  type InboxRow,
+  type InboxResults,
   type OpenReferralSummary,
 } from '../services/referrals/inbox';
-import { useLocalQuery, usePagedLocalQuery } from './useLocalQuery';
+import { getNextOffset, PAGE_SIZE, useLocalQuery } from './useLocalQuery';
 
-export function useInboxRows(filter: InboxFilter): UseInfiniteQueryResult<InboxRow[]> {
-  return usePagedLocalQuery(['inbox-rows', filter], ({ database }, page) =>
-    listInboxRows(database, filter, page),
-  );
+function mergePages({ pages }: InfiniteData<InboxResults>): InboxResults {
+  return pages.reduce((merged, page) => ({ ...merged, rows: [...merged.rows, ...page.rows] }));
 }
 
-export function useInboxCounts(searchText: string): UseQueryResult<InboxCounts | null> {
-  return useLocalQuery(
-    ['inbox-counts', searchText],
-    ({ database }) => countInboxRows(database, searchText),
-    { keepsPreviousData: true },
-  );
+/** Rows and counts are one query, so that they always describe one filter and render together. */
+export function useInbox(filter: InboxFilter): UseInfiniteQueryResult<InboxResults> {
+  const { database } = useClinicServices().context;
+  return useInfiniteQuery({
+    queryKey: [LOCAL_QUERY_KEY, 'inbox', filter],
+    queryFn: ({ pageParam }) =>
+      loadInboxPage(database, filter, { offset: pageParam, limit: PAGE_SIZE }),
+    initialPageParam: 0,
+    getNextPageParam: ({ rows }, _pages, offset) => getNextOffset(rows, offset),
+    select: mergePages,
+    placeholderData: keepPreviousData,
+    subscribed: useIsFocused(),
+  });
 }
 
 export function useOpenReferralSummary(): UseQueryResult<OpenReferralSummary | null> {

@@ -13,7 +13,7 @@ import { LOCAL_QUERY_KEY } from '../lib/query-client';
 import type { ClinicContext } from '../services/dependencies';
 import type { Page } from '../services/store/page';
 
-const PAGE_SIZE = 30;
+export const PAGE_SIZE = 30;
 
 /** The query's name, followed by every value that its read function depends on. */
 type LocalQueryKey = [name: string, ...parameters: unknown[]];
@@ -40,6 +40,10 @@ export function useLocalQuery<T>(
   });
 }
 
+export function getNextOffset(pageRows: unknown[], offset: number): number | null {
+  return pageRows.length < PAGE_SIZE ? null : offset + PAGE_SIZE;
+}
+
 function flattenPages<Row>({ pages }: InfiniteData<Row[]>): Row[] {
   return pages.flat();
 }
@@ -54,8 +58,7 @@ export function usePagedLocalQuery<Row>(
     queryKey: [LOCAL_QUERY_KEY, ...key],
     queryFn: ({ pageParam }) => readPage(context, { offset: pageParam, limit: PAGE_SIZE }),
     initialPageParam: 0,
-    getNextPageParam: (rows, _pages, offset) =>
-      rows.length < PAGE_SIZE ? null : offset + PAGE_SIZE,
+    getNextPageParam: (rows, _pages, offset) => getNextOffset(rows, offset),
     select: flattenPages,
     placeholderData: keepPreviousData,
     subscribed: useIsFocused(),

@@ -46,7 +46,7 @@ test('a search without a match says when the phone last synced', async ({ page, 
   await page.getByRole('searchbox').fill('Tanvir');
 
   await expect(page.getByRole('heading', { name: 'No match in any tab' })).toBeVisible();
-  await expect(page.getByText(/Last synced.*\d\d:\d\d/)).toBeVisible();
+  await expect(page.getByText(/Last sync at \d\d:\d\d/)).toBeVisible();
 });
 
 test('a search is kept while a result is open', async ({ page, clinic }) => {

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useOpenReferralSummary } from '../../hooks/useInbox';
 import { useMeetingCounts } from '../../hooks/useMeetingCounts';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { openSyncStatus } from '../sync/navigation';
 import { StatTile } from '../ui';
 
 export function CountTiles(): ReactElement {
@@ -35,7 +36,7 @@ export function CountTiles(): ReactElement {
         tone={syncSummary?.unsentCount ? 'warning' : 'neutral'}
         label={t('tiles.unsynced', { count: syncSummary?.unsentCount ?? 0 })}
         value={syncSummary?.unsentCount}
-        onPress={() => router.navigate('/sync-status')}
+        onPress={openSyncStatus}
       />
     </View>
   );

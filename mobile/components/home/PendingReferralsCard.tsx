@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenReferralSummary } from '../../hooks/useInbox';
@@ -9,11 +9,15 @@ import type { OpenReferralSummary } from '../../services/referrals/inbox';
 import { useTimeStore } from '../../stores/time-store';
 import { Card, Icon, IconTile, QueryBoundary, SkeletonCards, Text } from '../ui';
 
+const MIN_WIDTH_FOR_ICON = 360;
+
 export function PendingReferralsCard(): ReactElement {
   const { t } = useTranslation('home');
   const { formatTimeSince } = useFormat();
   const now = useTimeStore((state) => state.now);
   const query = useOpenReferralSummary();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
 
   function describeQueue({ urgentPendingCount, oldestPendingAt }: OpenReferralSummary): string {
     if (!oldestPendingAt) return t('pending.none');
@@ -31,7 +35,7 @@ export function PendingReferralsCard(): ReactElement {
           onPress={() => router.navigate('/referrals?status=pending')}
           className="min-h-[84px] flex-row items-center gap-3"
         >
-          <IconTile icon="inbox" tone="inverse" />
+          {hasRoomForIcon && <IconTile icon="inbox" tone="inverse" />}
           <View className="-mr-2 flex-1">
             <Text variant="title" tone="inverse">
               {summary ? t('pending.count', { count: summary.pendingCount }) : t('pending.title')}

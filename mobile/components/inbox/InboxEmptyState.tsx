@@ -2,22 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useClinicServices } from '../../contexts/ClinicServicesContext';
-import { useFormat } from '../../hooks/useFormat';
-import { useInboxCounts } from '../../hooks/useInbox';
-import { useSyncSummary } from '../../hooks/useSyncSummary';
-import type { InboxFilter } from '../../services/referrals/inbox';
+import { useLastSyncText } from '../../hooks/useLastSyncText';
+import type { InboxResults } from '../../services/referrals/inbox';
 import { useSyncStore } from '../../stores/sync-store';
-import { useTimeStore } from '../../stores/time-store';
 import { EmptyState, REFERRAL_STATUS_APPEARANCE } from '../ui';
 
-export function InboxEmptyState({ status, searchText }: InboxFilter): ReactElement | null {
+export function InboxEmptyState({ results }: { results: InboxResults }): ReactElement | null {
   const { t } = useTranslation('inbox');
-  const { formatDayAndTime } = useFormat();
   const { requestSync } = useClinicServices();
-  const now = useTimeStore((state) => state.now);
   const isSyncing = useSyncStore((state) => state.isSyncing);
-  const { data: counts } = useInboxCounts(searchText);
-  const lastSyncAt = useSyncSummary().data?.lastSyncAt;
+  const lastSyncText = useLastSyncText();
+  const { status, searchText, counts } = results;
   const syncNow = { label: t('syncNow'), onPress: () => void requestSync('manual') };
 
   if (counts === null) {
@@ -37,13 +32,11 @@ export function InboxEmptyState({ status, searchText }: InboxFilter): ReactEleme
       />
     );
   }
-  // The rows of the previous filter are still on screen if this one has a count.
-  if (!counts || !lastSyncAt || counts[status] > 0) return null;
 
   const hasRowsInOtherTabs = Object.values(counts).some((count) => count > 0);
   if (searchText && hasRowsInOtherTabs) return null;
   if (searchText) {
-    const text = t('noMatch.text', { time: formatDayAndTime(lastSyncAt, now) });
+    const text = `${t('noMatch.text')}\n${lastSyncText}`;
     return (
       <EmptyState
         icon="search"

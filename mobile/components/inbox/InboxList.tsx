@@ -1,24 +1,30 @@
-import { getSourceKey } from '@shanko/domain';
+import { getSourceKey, type ReferralStatus } from '@shanko/domain';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { memo, useCallback, type ReactElement } from 'react';
 
-import { useInboxRows } from '../../hooks/useInbox';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
-import type { InboxRow } from '../../services/referrals/inbox';
-import { PagedList } from '../ui';
+import type { InboxResults, InboxRow } from '../../services/referrals/inbox';
+import { ScreenList } from '../ui';
 import { InboxEmptyState } from './InboxEmptyState';
-import type { InboxViewProps } from './InboxTabs';
 import { OtherTabMatches } from './OtherTabMatches';
 import { ReferralCard } from './ReferralCard';
+
+interface InboxListProps extends Pick<UseInfiniteQueryResult, 'fetchNextPage'> {
+  results: InboxResults;
+  onSelectStatus: (status: ReferralStatus) => void;
+}
 
 function getRowKey({ referral }: InboxRow): string {
   return getSourceKey({ sourceType: 'referral', sourceId: referral.id });
 }
 
-/** Memoized, so that a keystroke is drawn before the deferred search renders its results. */
-export const InboxList = memo(function InboxList(props: InboxViewProps): ReactElement {
-  const { status, searchText } = props;
-  const query = useInboxRows({ status, searchText });
+export const InboxList = memo(function InboxList({
+  results,
+  fetchNextPage,
+  onSelectStatus,
+}: InboxListProps): ReactElement {
+  const { status, searchText, rows, counts } = results;
   const pullToRefresh = usePullToRefresh();
   const markers = useSyncSummary().data?.markersBySourceKey;
   const renderRow = useCallback(
@@ -28,15 +34,20 @@ export const InboxList = memo(function InboxList(props: InboxViewProps): ReactEl
     [markers],
   );
 
+  function loadNextPage(): void {
+    if (counts && rows.length < counts[status]) void fetchNextPage({ cancelRefetch: false });
+  }
+
   return (
-    <PagedList
+    <ScreenList
       {...pullToRefresh}
-      query={query}
+      data={rows}
       filterKey={`${status}:${searchText}`}
       keyExtractor={getRowKey}
       renderItem={renderRow}
-      empty={<InboxEmptyState status={status} searchText={searchText} />}
-      footer={searchText ? <OtherTabMatches {...props} /> : null}
+      onEndReached={loadNextPage}
+      empty={<InboxEmptyState results={results} />}
+      footer={<OtherTabMatches results={results} onSelectStatus={onSelectStatus} />}
     />
   );
 });

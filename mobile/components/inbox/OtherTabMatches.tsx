@@ -1,21 +1,24 @@
-import { REFERRAL_STATUSES } from '@shanko/domain';
+import { REFERRAL_STATUSES, type ReferralStatus } from '@shanko/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useInboxCounts } from '../../hooks/useInbox';
+import type { InboxResults } from '../../services/referrals/inbox';
 import { IconTile, ListCard, ListRow, REFERRAL_STATUS_APPEARANCE, SectionHeader } from '../ui';
-import type { InboxViewProps } from './InboxTabs';
+
+interface OtherTabMatchesProps {
+  results: InboxResults;
+  onSelectStatus: (status: ReferralStatus) => void;
+}
 
 /** Leads to the other tabs that have matches, whose counts may be scrolled out of sight. */
 export function OtherTabMatches({
-  status,
-  searchText,
+  results,
   onSelectStatus,
-}: InboxViewProps): ReactElement | null {
+}: OtherTabMatchesProps): ReactElement | null {
   const { t } = useTranslation(['inbox', 'common']);
-  const { data: counts } = useInboxCounts(searchText);
-  if (!counts) return null;
+  const { status, searchText, counts } = results;
+  if (!searchText || !counts) return null;
   const otherStatuses = REFERRAL_STATUSES.filter((other) => other !== status && counts[other] > 0);
   if (otherStatuses.length === 0) return null;
   const hasMatchesHere = counts[status] > 0;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
-import { Text } from '../ui';
+import { FigureTile, Text } from '../ui';
 
 const NOT_MEASURED = '–';
 
@@ -32,34 +32,20 @@ export function VitalsTiles({ vitals }: { vitals: Vitals }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {isMeasured(tempC) && (
-        <VitalTile
+        <FigureTile
           value={t('vitals.celsius', { degrees: formatNumber(tempC, 1) })}
           caption={t('vitals.fahrenheit', { degrees: formatNumber(convertToFahrenheit(tempC), 1) })}
         />
       )}
       {pressures.some(isMeasured) && (
-        <VitalTile
+        <FigureTile
           value={pressures
             .map((pressure) => (isMeasured(pressure) ? formatNumber(pressure) : NOT_MEASURED))
             .join('/')}
           caption={t('vitals.bloodPressure')}
         />
       )}
-      {isMeasured(pulse) && <VitalTile value={formatNumber(pulse)} caption={t('vitals.pulse')} />}
-    </View>
-  );
-}
-
-function VitalTile({ value, caption }: { value: string; caption: string }): ReactElement {
-  return (
-    <View
-      accessible
-      className="min-w-20 grow items-center rounded-field bg-neutral-tint px-1.5 py-2"
-    >
-      <Text variant="heading">{value}</Text>
-      <Text variant="small" tone="neutral">
-        {caption}
-      </Text>
+      {isMeasured(pulse) && <FigureTile value={formatNumber(pulse)} caption={t('vitals.pulse')} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
@@ -43,6 +43,24 @@ export function PillTabs<Value extends string>({
     if (viewportWidth > 0) scrollRef.current?.scrollTo({ x: centeredOffset });
   }, [centeredOffset, viewportWidth, value]);
 
+  // Memoized, because a changed count changes a width, and that renders this component again.
+  const chips = useMemo(
+    () =>
+      tabs.map((tab) => (
+        <Chip
+          key={tab.value}
+          role="tab"
+          label={tab.count === undefined ? tab.label : `${tab.label} ${formatNumber(tab.count)}`}
+          selected={tab.value === value}
+          onPress={() => onChange(tab.value)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setTabWidths((widths) => ({ ...widths, [tab.value]: layout.width }))
+          }
+        />
+      )),
+    [formatNumber, onChange, tabs, value],
+  );
+
   return (
     <View className="-mx-4" onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}>
       <ScrollView
@@ -52,20 +70,7 @@ export function PillTabs<Value extends string>({
         keyboardShouldPersistTaps="handled"
       >
         <View role="tablist" aria-label={label} className="flex-row px-4" style={{ gap: TAB_GAP }}>
-          {tabs.map((tab) => (
-            <Chip
-              key={tab.value}
-              role="tab"
-              label={
-                tab.count === undefined ? tab.label : `${tab.label} ${formatNumber(tab.count)}`
-              }
-              selected={tab.value === value}
-              onPress={() => onChange(tab.value)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setTabWidths((widths) => ({ ...widths, [tab.value]: layout.width }))
-              }
-            />
-          ))}
+          {chips}
         </View>
       </ScrollView>
     </View>

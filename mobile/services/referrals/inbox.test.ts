@@ -6,7 +6,7 @@ import {
   buildReferrals,
 } from '../../../test/support/record-factories';
 import { createSignedInPhone, createTestContext } from '../../../test/support/synced-phone';
-import { countInboxRows, listInboxRows, summarizeOpenReferrals } from './inbox';
+import { loadInboxPage, summarizeOpenReferrals } from './inbox';
 import { decideReferral } from './referral-actions';
 
 const PENDING_FILTER = { status: 'pending', searchText: '' } as const;
@@ -30,11 +30,11 @@ function createContext(referrals = REFERRALS) {
   return createTestContext(buildRecords({ referrals }));
 }
 
-describe('listInboxRows', () => {
+describe('loadInboxPage', () => {
   it('lists urgent referrals first, then the oldest', async () => {
     const { database } = await createContext();
 
-    const rows = await listInboxRows(database, PENDING_FILTER, FIRST_PAGE);
+    const { rows } = await loadInboxPage(database, PENDING_FILTER, FIRST_PAGE);
 
     const expectedIds = ['urgent-old', 'urgent-new', 'routine-old', 'routine-new'];
     expect(rows.map((row) => row.referral.id)).toEqual(expectedIds);
@@ -45,28 +45,28 @@ describe('listInboxRows', () => {
     const { database } = await createContext(referrals);
 
     const pages = await Promise.all(
-      [0, 2, 4].map((offset) => listInboxRows(database, PENDING_FILTER, { offset, limit: 2 })),
+      [0, 2, 4].map((offset) => loadInboxPage(database, PENDING_FILTER, { offset, limit: 2 })),
     );
 
-    const listedIds = pages.flat().map((row) => row.referral.id);
+    const listedIds = pages.flatMap((page) => page.rows).map((row) => row.referral.id);
     expect(listedIds.sort()).toEqual(referrals.map((referral) => referral.id));
   });
-});
 
-describe('countInboxRows', () => {
   it('counts an unsent decision under its new status', async () => {
     const context = await createContext();
 
     await decideReferral(context, { referralId: 'routine-new', status: 'approved' });
 
-    const expectedCounts = { pending: 3, approved: 2, served: 0, escalated: 0, rejected: 1 };
-    expect(await countInboxRows(context.database, '')).toEqual(expectedCounts);
+    const { counts } = await loadInboxPage(context.database, PENDING_FILTER, FIRST_PAGE);
+    expect(counts).toEqual({ pending: 3, approved: 2, served: 0, escalated: 0, rejected: 1 });
   });
 
-  it('returns null before the first download', async () => {
+  it('has no counts before the first download', async () => {
     const { phone } = await createSignedInPhone(buildRecords());
 
-    expect(await countInboxRows(phone.context.database, '')).toBeNull();
+    const { counts } = await loadInboxPage(phone.context.database, PENDING_FILTER, FIRST_PAGE);
+
+    expect(counts).toBeNull();
   });
 });
 

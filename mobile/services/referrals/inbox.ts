@@ -1,5 +1,5 @@
 import type { Patient, Referral, ReferralStatus, Timestamp } from '@shanko/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import { decodeJson, type JsonText } from '../../lib/database/json';
 import type { LocalDatabase } from '../../lib/database/schema';
@@ -22,6 +22,12 @@ export interface InboxRow {
 
 export type InboxCounts = Record<ReferralStatus, number>;
 
+export interface InboxResults extends InboxFilter {
+  rows: InboxRow[];
+  /** The matches under each status. Null before the first download, when 0 would be false. */
+  counts: InboxCounts | null;
+}
+
 export interface OpenReferralSummary {
   pendingCount: number;
   urgentPendingCount: number;
@@ -41,12 +47,12 @@ const ALL_REFERRALS = sql`
 const INBOX_ORDER = sql`listed.urgency desc, listed.createdAt, listed.referralRowid`;
 
 /** Urgent referrals first, then the oldest. A search orders by how well they match before that. */
-export async function listInboxRows(
+async function listRows(
   database: LocalDatabase,
-  { status, searchText }: InboxFilter,
+  matchQuery: RawBuilder<unknown> | null,
+  status: ReferralStatus,
   { limit, offset }: Page,
 ): Promise<InboxRow[]> {
-  const matchQuery = await buildMatchQuery(database, searchText);
   const order = matchQuery ? sql`listed.rank, ${INBOX_ORDER}` : INBOX_ORDER;
   // The page is cut from indexes alone, and only its own records are read.
   const { rows } = await sql<StoredInboxRow>`
@@ -70,17 +76,10 @@ export async function listInboxRows(
   }));
 }
 
-async function hasDownloaded(database: LocalDatabase): Promise<boolean> {
-  return (await loadSyncState(database)).lastSyncAt !== null;
-}
-
-/** Returns null before the first download, when a count of 0 would be false. */
-export async function countInboxRows(
+async function countRows(
   database: LocalDatabase,
-  searchText: string,
-): Promise<InboxCounts | null> {
-  if (!(await hasDownloaded(database))) return null;
-  const matchQuery = await buildMatchQuery(database, searchText);
+  matchQuery: RawBuilder<unknown> | null,
+): Promise<InboxCounts> {
   const { rows } = await sql<{ status: ReferralStatus; rowCount: number }>`
     select status, count(*) as rowCount from (${matchQuery ?? ALL_REFERRALS}) group by status
   `.execute(database);
@@ -88,6 +87,23 @@ export async function countInboxRows(
   const counts = { pending: 0, approved: 0, served: 0, escalated: 0, rejected: 0 };
   for (const { status, rowCount } of rows) counts[status] = rowCount;
   return counts;
+}
+
+async function hasDownloaded(database: LocalDatabase): Promise<boolean> {
+  return (await loadSyncState(database)).lastSyncAt !== null;
+}
+
+export async function loadInboxPage(
+  database: LocalDatabase,
+  filter: InboxFilter,
+  page: Page,
+): Promise<InboxResults> {
+  if (!(await hasDownloaded(database))) return { ...filter, rows: [], counts: null };
+  const matchQuery = await buildMatchQuery(database, filter.searchText);
+  const counts = await countRows(database, matchQuery);
+  const hasRows = counts[filter.status] > page.offset;
+  const rows = hasRows ? await listRows(database, matchQuery, filter.status, page) : [];
+  return { ...filter, rows, counts };
 }
 
 /** Returns null before the first download. */

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { approveReferral, saveService } from '../../../test/support/phone-actions';
 import { buildPatient, buildRecords, buildReferral } from '../../../test/support/record-factories';
 import { createSyncedPhone, createTestContext } from '../../../test/support/synced-phone';
-import { countInboxRows, listInboxRows } from '../referrals/inbox';
+import { loadInboxPage } from '../referrals/inbox';
 import { MATCH_RANKS } from './word-matches';
 
 const REFERRAL_ID = '0b9c1f52-77aa-4c0e-9d13-a41e7c4f92bd';
@@ -19,8 +19,12 @@ function createContextWithPatients(patientFields) {
   return createTestContext({ patients, referrals });
 }
 
-function searchRows({ database }, searchText) {
-  return listInboxRows(database, { status: 'pending', searchText }, { offset: 0, limit: 30 });
+function searchInbox({ database }, searchText) {
+  return loadInboxPage(database, { status: 'pending', searchText }, { offset: 0, limit: 30 });
+}
+
+async function searchRows(context, searchText) {
+  return (await searchInbox(context, searchText)).rows;
 }
 
 async function searchNames(names, searchText) {
@@ -139,7 +143,7 @@ describe('searching by id', () => {
 
 describe('the search index', () => {
   it('counts matches under every status', async () => {
-    const { database } = await createTestContext({
+    const context = await createTestContext({
       patients: [buildPatient(), buildPatient({ id: 'patient-2', name: 'সুমন দাস' })],
       referrals: [
         buildReferral({ id: 'first', status: 'served' }),
@@ -150,7 +154,7 @@ describe('the search index', () => {
     });
 
     const expectedCounts = { pending: 0, approved: 0, served: 2, escalated: 0, rejected: 1 };
-    expect(await countInboxRows(database, 'রহিমা')).toEqual(expectedCounts);
+    expect(await searchInbox(context, 'রহিমা')).toMatchObject({ counts: expectedCounts });
   });
 
   it('follows a corrected name', async () => {
@@ -170,6 +174,6 @@ describe('the search index', () => {
     await saveService(phone);
     await phone.sync();
 
-    expect(await countInboxRows(phone.context.database, 'রহিমা')).toMatchObject({ served: 1 });
+    expect(await searchInbox(phone.context, 'রহিমা')).toMatchObject({ counts: { served: 1 } });
   });
 });

@@ -1,13 +1,13 @@
 import Fuse from 'fuse.js';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 
 import type { LocalDatabase } from '../../lib/database/schema';
 
 /** Results are ordered by these values. */
 export const MATCH_RANKS = { exact: 0, partial: 1, nearSpelling: 2 } as const;
 
-const MIN_INFIX_LENGTH = 3;
-const MIN_LENGTH_FOR_ONE_TYPO = 3;
+// A shorter query word is inside or near most names, so it matches only the start of a word.
+const MIN_FUZZY_LENGTH = 3;
 const MIN_LENGTH_FOR_TWO_TYPOS = 7;
 
 export interface WordMatch {
@@ -15,21 +15,26 @@ export interface WordMatch {
   rank: number;
 }
 
-async function listNameWords(
-  database: LocalDatabase,
-  condition: RawBuilder<SqlBool>,
-): Promise<string[]> {
-  const rows = await database.selectFrom('nameWords').select('word').where(condition).execute();
-  return rows.map((row) => row.word);
+function getMaxTypoCount(queryWord: string): number {
+  if (queryWord.length < MIN_FUZZY_LENGTH || /\d/.test(queryWord)) return 0;
+  return queryWord.length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2;
 }
 
-/** One or two characters occur inside most names, so they match only the start of a word. */
-function listContainingWords(database: LocalDatabase, queryWord: string): Promise<string[]> {
-  const position = sql`instr(word, ${queryWord})`;
-  return listNameWords(
-    database,
-    queryWord.length < MIN_INFIX_LENGTH ? sql`${position} = 1` : sql`${position} > 0`,
-  );
+/** A near spelling must share one end of `queryWord`, which spares Fuse most of the vocabulary. */
+async function listCandidateWords(database: LocalDatabase, queryWord: string): Promise<string[]> {
+  const startsWithQuery = sql<SqlBool>`instr(word, ${queryWord}) = 1`;
+  const resemblesQuery = sql<SqlBool>`
+    instr(word, ${queryWord}) or (
+      abs(length(word) - length(${queryWord})) <= ${getMaxTypoCount(queryWord)}
+      and (instr(word, ${queryWord.slice(0, 2)}) or instr(word, ${queryWord.slice(-2)}))
+    )
+  `;
+  const rows = await database
+    .selectFrom('nameWords')
+    .select('word')
+    .where(queryWord.length < MIN_FUZZY_LENGTH ? startsWithQuery : resemblesQuery)
+    .execute();
+  return rows.map((row) => row.word);
 }
 
 /** Fuse matches substrings. The spaces make it compare whole words: রহমান is not near রহিমা. */
@@ -37,18 +42,15 @@ function padWord(word: string): string {
   return ` ${word} `;
 }
 
-async function listNearSpellings(database: LocalDatabase, queryWord: string): Promise<string[]> {
-  if (queryWord.length < MIN_LENGTH_FOR_ONE_TYPO || /\d/.test(queryWord)) return [];
-  const maxTypoCount = queryWord.length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2;
-  // A typo leaves one end of the word intact, which spares Fuse most of the vocabulary.
-  const candidates = await listNameWords(
-    database,
-    sql`abs(length(word) - length(${queryWord})) <= ${maxTypoCount}
-      and (instr(word, ${queryWord.slice(0, 2)}) or instr(word, ${queryWord.slice(-2)}))`,
-  );
+function filterNearSpellings(words: string[], queryWord: string): string[] {
   const pattern = padWord(queryWord);
-  const options = { threshold: maxTypoCount / pattern.length, ignoreLocation: true };
-  return new Fuse(candidates.map(padWord), options).search(pattern).map(({ item }) => item.trim());
+  const options = { threshold: getMaxTypoCount(queryWord) / pattern.length, ignoreLocation: true };
+  return new Fuse(words.map(padWord), options).search(pattern).map(({ item }) => item.trim());
+}
+
+function getWordRank(word: string, queryWord: string): number {
+  if (word === queryWord) return MATCH_RANKS.exact;
+  return word.includes(queryWord) ? MATCH_RANKS.partial : MATCH_RANKS.nearSpelling;
 }
 
 /** The words in patients' names that the folded `queryWord` can stand for. */
@@ -56,15 +58,10 @@ export async function findWordMatches(
   database: LocalDatabase,
   queryWord: string,
 ): Promise<WordMatch[]> {
-  const containingWords = await listContainingWords(database, queryWord);
-  const nearSpellings = await listNearSpellings(database, queryWord);
-  return [...new Set([...containingWords, ...nearSpellings])].map((word) => ({
-    word,
-    rank: getWordRank(word, queryWord),
-  }));
-}
-
-function getWordRank(word: string, queryWord: string): number {
-  if (word === queryWord) return MATCH_RANKS.exact;
-  return word.includes(queryWord) ? MATCH_RANKS.partial : MATCH_RANKS.nearSpelling;
+  const candidates = await listCandidateWords(database, queryWord);
+  const words = new Set([
+    ...candidates.filter((word) => word.includes(queryWord)),
+    ...filterNearSpellings(candidates, queryWord),
+  ]);
+  return [...words].map((word) => ({ word, rank: getWordRank(word, queryWord) }));
 }

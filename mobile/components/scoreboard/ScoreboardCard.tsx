@@ -24,7 +24,7 @@ export function ScoreboardCard({ row, maxScore, onPress }: ScoreboardCardProps):
     <Card
       aria-label={t('rowLabel', { ...row, name: mhv.name })}
       onPress={onPress}
-      className="gap-2"
+      className="gap-2.5"
     >
       <View className="flex-row items-center gap-2.5">
         <View

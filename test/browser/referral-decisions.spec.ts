@@ -105,6 +105,20 @@ test('rejecting for a common reason takes 5 taps from Home', async ({ page, clin
   expect(await getTapCount()).toBe(5);
 });
 
+for (const [label, route] of [
+  ['Approve and serve now', 'serve'],
+  ['Approve and escalate', 'escalate'],
+]) {
+  test(`"${label}" approves the referral and opens its form`, async ({ page, clinic }) => {
+    await openSheet(page, 'Approve');
+
+    await getSheetButton(page, label).click();
+
+    await expect(page).toHaveURL(`/referral/${referralId}/${route}`);
+    await pollServerReferral(clinic).toMatchObject({ status: 'approved' });
+  });
+}
+
 test('a typed reason survives closing the sheet', async ({ page }) => {
   await openSheet(page, 'Reject');
   await getReasonField(page).fill('রোগী ঢাকায় চলে গেছেন');

@@ -6,6 +6,8 @@ import { SCREEN_PADDING } from '../../lib/theme/tokens';
 
 // By default FlashList anchors to the first visible row, which would hide a row added above it.
 const NO_SCROLL_ANCHOR = { disabled: true };
+// About one card beyond each edge. Every row within it renders again when a filter changes.
+const DRAW_DISTANCE = 150;
 
 export interface ScreenListProps<Row> extends Pick<
   FlashListProps<Row>,
@@ -56,6 +58,7 @@ export function ScreenList<Row>({
         ListFooterComponent={footer}
         ListEmptyComponent={empty}
         ItemSeparatorComponent={hasRowGap ? RowGap : undefined}
+        drawDistance={DRAW_DISTANCE}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         keyboardShouldPersistTaps="handled"

@@ -1,7 +1,7 @@
 import '../global.css';
 
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { AppFrame } from '../components/shell/AppFrame';
 import { SessionGate } from '../components/shell/SessionGate';
@@ -10,9 +10,9 @@ import { createQueryClient } from '../lib/query-client';
 
 export { RecoveryScreen as ErrorBoundary } from '../components/shell/RecoveryScreen';
 
-const queryClient = createQueryClient();
-
 export default function RootLayout(): ReactElement {
+  // In state, so that a remount after a render error reads the stored session again.
+  const [queryClient] = useState(createQueryClient);
   usePageMetadata();
   return (
     <QueryClientProvider client={queryClient}>

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Brand } from '../../components/auth/Brand';
 import { LanguageSwitch } from '../../components/auth/LanguageSwitch';
@@ -12,8 +13,15 @@ export default function SignInScreen(): ReactElement {
   const { lastSignOut, signIn } = useSession();
   const [hasFailed, setHasFailed] = useState(false);
   const signInMutation = useMutation({ mutationFn: signIn, onError: () => setHasFailed(true) });
+  const scrollRef = useRef<ScrollView>(null);
+
+  // On a small screen the error and the button can be below the visible area.
+  useEffect(() => {
+    if (signInMutation.error) scrollRef.current?.scrollToEnd();
+  }, [signInMutation.error]);
+
   return (
-    <Screen header={<LanguageSwitch />}>
+    <Screen header={<LanguageSwitch />} scrollRef={scrollRef}>
       <Brand isCompact={lastSignOut !== null || hasFailed} />
       <SignedOutNotice />
       <SignInForm signIn={signInMutation} />

@@ -32,7 +32,9 @@ export async function runMaintenanceStatement(statement: RawBuilder<unknown>): P
 /** Creates a uniquely named copy of a database that has no connections. */
 export async function copyTestDatabase(templateName: string): Promise<TestDatabase> {
   const name = `shanko_test_${randomBytes(8).toString('hex')}`;
-  await runMaintenanceStatement(sql`create database ${sql.id(name)} template ${sql.id(templateName)}`);
+  await runMaintenanceStatement(
+    sql`create database ${sql.id(name)} template ${sql.id(templateName)}`,
+  );
   const url = getDatabaseUrl(name);
   const database = connectDatabase(url);
 

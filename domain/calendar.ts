@@ -1,8 +1,9 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 
 /** ISO 8601 in UTC with milliseconds, so that string order is time order. */
 export type Timestamp = string;
@@ -14,17 +15,22 @@ export type CalendarMonth = string;
 // A fixed offset: Bangladesh has no daylight saving time, and Hermes cannot resolve zone names.
 const DHAKA_UTC_OFFSET_HOURS = 6;
 
-function toCalendarDate(date: Date): CalendarDate {
-  return date.toISOString().slice(0, 10);
+// The inverse of parseISO. Both use the device's zone, so date arithmetic does not depend on it.
+function toCalendarDate(localDate: Date): CalendarDate {
+  return formatISO(localDate, { representation: 'date' });
 }
 
-/** For formatting only: the local getters of the result read Dhaka's wall clock on any device. */
-export function toDhakaWallClock(time: Timestamp | Date): Date {
-  return addHours(new UTCDateMini(time), DHAKA_UTC_OFFSET_HOURS);
+function formatDhakaWallClock(time: Timestamp | Date): string {
+  return addHours(time, DHAKA_UTC_OFFSET_HOURS).toISOString();
 }
 
 export function getDhakaDate(time: Timestamp | Date): CalendarDate {
-  return toCalendarDate(toDhakaWallClock(time));
+  return formatDhakaWallClock(time).slice(0, 10);
+}
+
+/** `HH:mm` in Dhaka. */
+export function getDhakaTimeOfDay(time: Timestamp | Date): string {
+  return formatDhakaWallClock(time).slice(11, 16);
 }
 
 export function getMonthOfDate(date: CalendarDate): CalendarMonth {
@@ -36,7 +42,7 @@ export function getDhakaMonth(time: Timestamp | Date): CalendarMonth {
 }
 
 export function getStartOfDate(date: CalendarDate): Timestamp {
-  return addHours(new UTCDateMini(date), -DHAKA_UTC_OFFSET_HOURS).toISOString();
+  return addHours(`${date}T00:00:00Z`, -DHAKA_UTC_OFFSET_HOURS).toISOString();
 }
 
 export function getFirstDateOfMonth(month: CalendarMonth): CalendarDate {
@@ -44,17 +50,17 @@ export function getFirstDateOfMonth(month: CalendarMonth): CalendarDate {
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return toCalendarDate(addDays(new UTCDateMini(date), dayCount));
+  return toCalendarDate(addDays(parseISO(date), dayCount));
 }
 
 export function addCalendarMonths(month: CalendarMonth, monthCount: number): CalendarMonth {
-  const firstDate = new UTCDateMini(getFirstDateOfMonth(month));
+  const firstDate = parseISO(getFirstDateOfMonth(month));
   return getMonthOfDate(toCalendarDate(addMonths(firstDate, monthCount)));
 }
 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarDays(new UTCDateMini(endDate), new UTCDateMini(startDate));
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
 /** Starts are inclusive and ends are exclusive. */

@@ -1,9 +1,8 @@
 import {
   countDaysBetween,
   getDhakaDate,
+  getDhakaTimeOfDay,
   getFirstDateOfMonth,
-  getStartOfDate,
-  toDhakaWallClock,
   type CalendarDate,
   type CalendarMonth,
   type Timestamp,
@@ -13,6 +12,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { bn } from 'date-fns/locale/bn';
 import { enUS } from 'date-fns/locale/en-US';
+import { parseISO } from 'date-fns/parseISO';
 
 import { i18n } from '../i18n';
 import type { Language } from '../i18n/languages';
@@ -64,21 +64,26 @@ export function convertToFahrenheit(tempC: number): number {
 export function createFormatter(language: Language): Formatter {
   const t = i18n.getFixedT(language);
 
-  function formatInstant(time: Instant, pattern: string): string {
-    const text = format(toDhakaWallClock(time), pattern, { locale: DATE_LOCALES[language] });
+  function formatCalendarDate(date: CalendarDate, pattern: string): string {
+    const text = format(parseISO(date), pattern, { locale: DATE_LOCALES[language] });
     return localizeDigits(text, language);
   }
 
-  function formatCalendarDate(date: CalendarDate, pattern: string): string {
-    return formatInstant(getStartOfDate(date), pattern);
+  function formatDate(date: CalendarDate): string {
+    return formatCalendarDate(date, 'd MMMM yyyy');
+  }
+
+  function formatTime(time: Instant): string {
+    return localizeDigits(getDhakaTimeOfDay(time), language);
   }
 
   function formatDay(date: CalendarDate, now: Instant): string {
-    const dayOffset = countDaysBetween(getDhakaDate(now), date);
+    const today = getDhakaDate(now);
+    const dayOffset = countDaysBetween(today, date);
     if (dayOffset === -1) return t('yesterday');
     if (dayOffset === 0) return t('today');
     if (dayOffset === 1) return t('tomorrow');
-    const isCurrentYear = date.startsWith(String(toDhakaWallClock(now).getFullYear()));
+    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
     return formatCalendarDate(date, isCurrentYear ? 'd MMM' : 'd MMM yyyy');
   }
 
@@ -106,16 +111,15 @@ export function createFormatter(language: Language): Formatter {
       ageYears === 0
         ? t('patient.underOneYear', { ns: 'referral' })
         : t('years', { count: ageYears }),
-    formatTime: (time) => formatInstant(time, 'HH:mm'),
-    formatDate: (date) => formatCalendarDate(date, 'd MMMM yyyy'),
+    formatTime,
+    formatDate,
     formatShortDate: (date) => formatCalendarDate(date, 'd MMM'),
     formatMonth: (month) => formatCalendarDate(getFirstDateOfMonth(month), 'MMMM yyyy'),
     formatShortMonth: (month) => formatCalendarDate(getFirstDateOfMonth(month), 'MMM'),
     formatShortMonthAndYear: (month) => formatCalendarDate(getFirstDateOfMonth(month), 'MMM yyyy'),
-    formatDateAndTime: (time) => formatInstant(time, 'd MMMM yyyy, HH:mm'),
+    formatDateAndTime: (time) => `${formatDate(getDhakaDate(time))}, ${formatTime(time)}`,
     formatDay,
-    formatDayAndTime: (time, now) =>
-      `${formatDay(getDhakaDate(time), now)}, ${formatInstant(time, 'HH:mm')}`,
+    formatDayAndTime: (time, now) => `${formatDay(getDhakaDate(time), now)}, ${formatTime(time)}`,
     formatTimeSince,
   };
 }

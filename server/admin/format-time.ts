@@ -1,7 +1,6 @@
-import { toDhakaWallClock, type Timestamp } from '@shanko/domain';
-import { lightFormat } from 'date-fns/lightFormat';
+import { getDhakaDate, getDhakaTimeOfDay, type Timestamp } from '@shanko/domain';
 
 /** Dhaka time, in a form that spreadsheets read as a date and time. */
 export function formatDhakaTime(time: Timestamp): string {
-  return lightFormat(toDhakaWallClock(time), 'yyyy-MM-dd HH:mm');
+  return `${getDhakaDate(time)} ${getDhakaTimeOfDay(time)}`;
 }

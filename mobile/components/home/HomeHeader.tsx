@@ -1,4 +1,4 @@
-import { toDhakaWallClock, type Timestamp } from '@shanko/domain';
+import { getDhakaTimeOfDay, type Timestamp } from '@shanko/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { SyncBadge } from '../sync/SyncBadge';
 import { IconButton, Text } from '../ui';
 
 function getDayPeriod(time: Timestamp): 'morning' | 'afternoon' | 'evening' {
-  const hour = toDhakaWallClock(time).getHours();
+  const hour = Number.parseInt(getDhakaTimeOfDay(time), 10);
   if (hour < 12) return 'morning';
   return hour < 17 ? 'afternoon' : 'evening';
 }

@@ -30,6 +30,7 @@ describe('request bodies', () => {
 
   test.each([
     ['invalid JSON', 400, '{"changes":', {}],
+    ['Latin-1 text', 400, Buffer.from('{"changes":["café"]}', 'latin1'), {}],
     ['an empty body', 400, '', {}],
     ['a __proto__ key', 400, '{"changes":[],"__proto__":{}}', {}],
     ['deep nesting', 400, '['.repeat(100_000) + ']'.repeat(100_000), {}],

@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
+import { isUtf8 } from 'node:buffer';
 import { constants } from 'node:zlib';
 
 import { ApiError } from './api-error';
@@ -14,7 +15,21 @@ const SECURITY_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options'
 
 export type CorsOrigins = (string | RegExp)[];
 
-/** Registers security headers, CORS, and compression of requests and responses. */
+/** Fastify's own parser replaces bytes that are not UTF-8, which would store damaged names. */
+function acceptOnlyUtf8Json(server: FastifyInstance): void {
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.removeAllContentTypeParsers();
+  server.addContentTypeParser<Buffer>(
+    'application/json',
+    { parseAs: 'buffer' },
+    (request, body, done) => {
+      if (isUtf8(body)) void parseJson(request, body.toString(), done);
+      else done(new ApiError('invalid_request', 'The body is not UTF-8 text.'));
+    },
+  );
+}
+
+/** Registers security headers, CORS, compression and the body parser. */
 export async function registerTransport(
   server: FastifyInstance,
   corsOrigins: CorsOrigins,
@@ -36,5 +51,5 @@ export async function registerTransport(
     onInvalidRequestPayload: (encoding) =>
       new ApiError('invalid_request', `The body is not valid ${encoding} data.`),
   });
-  server.removeContentTypeParser('text/plain');
+  acceptOnlyUtf8Json(server);
 }

@@ -75,6 +75,11 @@ describe('provider', () => {
     expect((await signInWith(account.password)).clinic.id).toBe('c2');
   });
 
+  it('reads Bangla digits in ids as an import does', async () => {
+    const { stdout } = await runCommand(['provider', 'transfer', 'p১', 'c২']);
+    expect(stdout).toMatch(/^Transferred p1 .* to clinic c2/);
+  });
+
   it('transfer refuses an unknown clinic', async () => {
     const { stderr } = await runCommand(['provider', 'transfer', 'p1', 'c9']);
 

@@ -15,14 +15,14 @@ const CURRENCY_MARKS = /৳|টাকা|\b(bdt|taka|tk)\b\.?|\/[-=]$/gi;
 const GROUPED_NUMBER = /^[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d+)?$/;
 
 /** Spreadsheet users write '017… or ="017…" to keep a number as text. */
-function unwrapNumericText(cell: string): string {
+export function normalizeNumericText(cell: string): string {
   const visibleText = cell.replace(/\p{Cf}/gu, '');
   return toAsciiDigits(normalizeText(visibleText.replace(/^'|^="(.*)"$/, '$1')));
 }
 
 const numericTextSchema = z
   .string()
-  .overwrite(unwrapNumericText)
+  .overwrite(normalizeNumericText)
   .refine((cell) => !SCIENTIFIC_NOTATION.test(cell), {
     error:
       'is in scientific notation, so the spreadsheet has dropped digits. ' +

@@ -38,6 +38,7 @@ describe('parseTable', () => {
 
   it.each([
     ['more cells than the header', 'id,clinicId\nm1,c1\nm2,Ward 3,c1'],
+    ['a space before a quoted cell', 'id,clinicId\nm1,c1\nm2, "c1"'],
     ['an unbalanced quotation mark', 'id,clinicId\nm1,c1\nm2,"c1\nm3,c1'],
   ])('reports a row that has %s', (expected, text) => {
     expect(parseTable(text, COLUMNS).problems).toEqual([

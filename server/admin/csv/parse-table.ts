@@ -24,6 +24,8 @@ interface RawRow {
   line: number;
   cells: string[];
   hasQuoteError: boolean;
+  /** After a space, quotation marks are read as part of the cell's text. */
+  hasSpaceBeforeQuote: boolean;
 }
 
 function splitRows(text: string, delimiter: string): RawRow[] {
@@ -38,6 +40,7 @@ function splitRows(text: string, delimiter: string): RawRow[] {
       line,
       cells: cells.map((cell) => cell.trim()),
       hasQuoteError: errorRowIndexes.has(rowIndex),
+      hasSpaceBeforeQuote: cells.some((cell) => /^\s+"/.test(cell)),
     };
   });
 }
@@ -62,6 +65,7 @@ function findRowProblem(row: RawRow, header: RawRow): string | undefined {
   if (row.hasQuoteError) {
     return 'has an unbalanced quotation mark. Inside a quoted cell, write " as "".';
   }
+  if (row.hasSpaceBeforeQuote) return 'has a space before a quoted cell. Remove the space.';
   // Checked beyond the last header only: exports often lead with an unnamed row number column.
   if (row.cells.findLastIndex(Boolean) > header.cells.findLastIndex(Boolean)) {
     return 'has more cells than the header. Put a cell that contains the delimiter in quotes.';

@@ -5,6 +5,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import {
   buildApproveChange,
   buildEscalateChange,
+  buildIntake,
   buildMeeting,
   buildMeetingChange,
   buildPatient,
@@ -80,6 +81,15 @@ describe('the OpenAPI document', () => {
       `${API_PREFIX}/auth/sign-in`,
       '/health',
     ]);
+  });
+
+  test('describes each kind of change', () => {
+    const { schema } =
+      document.paths[`${API_PREFIX}/sync/push`].post.requestBody.content['application/json'];
+    const entities = schema.properties.changes.items.oneOf.flatMap(
+      ({ properties }) => properties.entity.enum,
+    );
+    expect(entities).toEqual(['referral', 'service', 'escalation', 'meeting']);
   });
 
   test('describes the fields of an intake record', () => {
@@ -167,7 +177,6 @@ test("no generated request gets a 500 or another clinic's data", async () => {
   const { provider, password, key, clinicId } = await fixture.createClinic(buildRecords(), {
     clinic: { id: 'clinic-1' },
   });
-  const { patients, referrals, meetings } = buildRecords();
   const changes = [
     buildApproveChange(),
     buildServeChange(),
@@ -179,7 +188,7 @@ test("no generated request gets a 500 or another clinic's data", async () => {
     .tuple(fc.oneof(...changes.map(createMutationArbitrary)), fc.uuid())
     .map(([change, id]) => ({ ...change, id, ...(change?.op === 'create' && { recordId: id }) }));
   const bodyArbitraries = {
-    [`${API_PREFIX}/intake`]: createMutationArbitrary({ clinicId, patients, referrals, meetings }),
+    [`${API_PREFIX}/intake`]: createMutationArbitrary({ clinicId, ...buildIntake() }),
     [`${API_PREFIX}/sync/push`]: fc.oneof(
       createMutationArbitrary({ changes, seen: null }),
       fc.record({ changes: fc.array(changeArbitrary) }),

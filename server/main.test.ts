@@ -6,11 +6,12 @@ import {
   buildRecords,
   buildServeChange,
 } from '../test/support/record-factories';
-import { connectSocket, POLL_OPTIONS } from '../test/support/server-fixture';
+import { POLL_OPTIONS } from '../test/support/server-fixture';
 import { startServerProcess } from '../test/support/server-process';
 import { blockTableWrites } from '../test/support/table-lock';
 import { insertTestClinic, insertTestRecords } from '../test/support/test-clinic';
 import { createEmptyDatabase, getDatabaseUrl } from '../test/support/test-database';
+import { connectSocket } from '../test/support/test-socket';
 import { migrateDatabase } from './db/migrate';
 import { markSampleDatabase } from './db/sample-marker';
 

@@ -14,8 +14,12 @@ export const SESSION_DECORATOR = 'session';
 export const TOKEN_SECURITY = [{ sessionToken: [] }];
 export const KEY_SECURITY = [{ intakeKey: [] }];
 
+export function parseBearer(authorization: string | undefined): string | undefined {
+  return authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+}
+
 export function readBearer(request: FastifyRequest): string {
-  const bearer = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+  const bearer = parseBearer(request.headers.authorization);
   if (!bearer) throw new ApiError('unauthorized', 'Authorization must be "Bearer <credential>".');
   return bearer;
 }

@@ -2,14 +2,10 @@ import { sql } from 'kysely';
 import { afterEach, expect, test } from 'vitest';
 
 import { buildApproveChange, buildReferral } from '../../test/support/record-factories';
-import {
-  connectSocket,
-  openSocket,
-  POLL_OPTIONS,
-  setUpServerFixture,
-} from '../../test/support/server-fixture';
+import { POLL_OPTIONS, setUpServerFixture } from '../../test/support/server-fixture';
 import { blockTableWrites } from '../../test/support/table-lock';
 import { runMaintenanceStatement } from '../../test/support/test-database';
+import { connectSocket, openSocket } from '../../test/support/test-socket';
 
 const UNAVAILABLE_REPLY = { status: 503, body: { error: { code: 'unavailable' } } };
 const fixture = setUpServerFixture();

@@ -3,8 +3,8 @@ import { beforeEach, expect, test } from 'vitest';
 
 import {
   buildApproveChange,
+  buildIntake,
   buildPatient,
-  buildRecords,
   buildServeChange,
 } from '../../test/support/record-factories';
 import { setUpServerFixture } from '../../test/support/server-fixture';
@@ -37,7 +37,7 @@ test('holds no credentials', async () => {
 test('holds no patient data', async () => {
   const { phone, sendIntake } = await fixture.createClinic({});
 
-  await sendIntake(buildRecords({ patients: [buildPatient({ name: PRIVATE_TEXT })] }));
+  await sendIntake(buildIntake({ patients: [buildPatient({ name: PRIVATE_TEXT })] }));
   await phone.push([
     buildApproveChange(),
     buildServeChange({ payload: { diagnosisText: PRIVATE_TEXT } }),

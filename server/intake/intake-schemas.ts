@@ -12,56 +12,21 @@ import {
   toAsciiDigits,
   urgencySchema,
 } from '@shanko/domain';
-import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
+import {
+  acceptBanglaDigits,
+  acceptNumericText,
+  createListSchema,
+  createRecordListSchema,
+  importedIdSchema,
+} from './input-schemas';
 
 export const MAX_INTAKE_RECORDS = 500;
 const MAX_SYMPTOMS = 50;
 
-function acceptBanglaDigits<Output>(schema: z.ZodType<Output>): z.ZodType<Output> {
-  return z.preprocess(
-    (input) => (typeof input === 'string' ? toAsciiDigits(input) : input),
-    schema,
-  );
-}
-
-/** Also accepts the number as text, in either script, as a form field holds it. */
-function acceptNumericText(schema: z.ZodType<number>): z.ZodType<number> {
-  return z.preprocess((input) => {
-    const text = typeof input === 'string' ? toAsciiDigits(input).trim() : '';
-    return /^\d+(\.\d+)?$/.test(text) ? Number(text) : input;
-  }, schema);
-}
-
-// zod validates each element before the length, so an oversized list is truncated to fail fast.
-function createListSchema<Item>(itemSchema: z.ZodType<Item>, maxLength: number): z.ZodType<Item[]> {
-  return z
-    .preprocess(
-      (input) => (Array.isArray(input) ? input.slice(0, maxLength + 1) : input),
-      z.array(itemSchema).max(maxLength),
-    )
-    .nullish()
-    .transform((items) => items ?? []);
-}
-
-/** A record may be listed twice, but only with the same values. */
-function createRecordListSchema<Item extends { id: string }>(
-  recordSchema: z.ZodType<Item>,
-): z.ZodType<Item[]> {
-  return createListSchema(recordSchema, MAX_INTAKE_RECORDS).transform((records, context) => {
-    const recordsById = new Map(records.map((record) => [record.id, record]));
-    for (const [index, record] of records.entries()) {
-      if (isDeepStrictEqual(record, recordsById.get(record.id))) continue;
-      const message = 'is listed again with different values';
-      context.addIssue({ code: 'custom', path: [index, 'id'], message });
-    }
-    return [...recordsById.values()];
-  });
-}
-
 // Wide on purpose: an implausible reading must not keep a referral from the clinic.
-const vitalSignSchema = acceptNumericText(z.number().min(0).max(1000))
-  .nullish()
+const vitalSignSchema = acceptNumericText(z.number().min(0).max(1000).nullable())
+  .optional()
   .transform((reading) => reading ?? undefined);
 
 const vitalsInputSchema = z
@@ -76,7 +41,7 @@ const vitalsInputSchema = z
 
 const recordInputSchema = z.object({
   id: idSchema,
-  clinicId: idSchema.optional().describe("If present, must equal the request's clinicId."),
+  clinicId: importedIdSchema.nullish().describe("If present, must equal the request's clinicId."),
 });
 
 const patientInputSchema = recordInputSchema.extend({
@@ -90,17 +55,19 @@ const patientInputSchema = recordInputSchema.extend({
 
 const referralInputSchema = recordInputSchema.extend({
   patientId: idSchema,
-  mhvId: idSchema,
+  mhvId: importedIdSchema,
   createdAt: acceptBanglaDigits(timestampInputSchema),
   reason: requiredLongTextSchema,
   visitNotes: optionalLongTextSchema,
-  symptoms: createListSchema(requiredShortTextSchema, MAX_SYMPTOMS),
+  symptoms: createListSchema(optionalShortTextSchema, MAX_SYMPTOMS).transform((symptoms) =>
+    symptoms.filter((symptom) => symptom !== null),
+  ),
   vitals: vitalsInputSchema,
   urgency: urgencySchema,
 });
 
 const meetingInputSchema = recordInputSchema.extend({
-  mhvId: idSchema,
+  mhvId: importedIdSchema,
   date: acceptBanglaDigits(calendarDateSchema),
   village: requiredShortTextSchema,
   topic: requiredShortTextSchema,
@@ -109,17 +76,18 @@ const meetingInputSchema = recordInputSchema.extend({
   notes: optionalLongTextSchema,
 });
 
+// Strict, because the records of a misspelled list would otherwise be acknowledged and lost.
 export const intakeRequestSchema = z
-  .object({
-    clinicId: idSchema,
-    patients: createRecordListSchema(patientInputSchema),
-    referrals: createRecordListSchema(referralInputSchema),
-    meetings: createRecordListSchema(meetingInputSchema),
+  .strictObject({
+    clinicId: importedIdSchema,
+    patients: createRecordListSchema(patientInputSchema, MAX_INTAKE_RECORDS),
+    referrals: createRecordListSchema(referralInputSchema, MAX_INTAKE_RECORDS),
+    meetings: createRecordListSchema(meetingInputSchema, MAX_INTAKE_RECORDS),
   })
   .transform((request, context) => {
     for (const collection of ['patients', 'referrals', 'meetings'] as const) {
       for (const [index, { clinicId }] of request[collection].entries()) {
-        if (clinicId === undefined || clinicId === request.clinicId) continue;
+        if (!clinicId || clinicId === request.clinicId) continue;
         const message = "must equal the request's clinicId";
         context.addIssue({ code: 'custom', path: [collection, index, 'clinicId'], message });
       }

@@ -2,10 +2,10 @@ import { describe, expect, test } from 'vitest';
 
 import {
   buildApproveChange,
+  buildIntake,
   buildMeeting,
   buildMeetingChange,
   buildPatient,
-  buildRecords,
   buildReferral,
   buildServeChange,
   REFERRED_AT,
@@ -17,7 +17,7 @@ const fixture = setUpServerFixture();
 
 async function createClinicByIntake() {
   const clinic = await fixture.createClinic({});
-  expect(await clinic.sendIntake(buildRecords())).toMatchObject({
+  expect(await clinic.sendIntake(buildIntake())).toMatchObject({
     status: 200,
     body: { ignored: [] },
   });
@@ -77,6 +77,30 @@ describe('new records', () => {
     expect(await selectRows('meetings')).toMatchObject([{ date: '2027-01-09', attendees: 12 }]);
   });
 
+  test('may name their clinic and MHV with Bangla digits', async () => {
+    const { key, selectRows } = await fixture.createClinic({}, { clinic: { id: 'CC-7' } });
+    const meetings = [buildMeeting({ clinicId: 'CC-৭', mhvId: 'mhv-২' })];
+    await fixture.createClient(key).post('/intake', { clinicId: 'CC-৭', meetings });
+    expect(await selectRows('meetings')).toMatchObject([{ mhvId: 'mhv-2' }]);
+  });
+
+  test.each([undefined, null])('may have the clinicId %s', async (recordClinicId) => {
+    const { key, clinicId, selectRows } = await fixture.createClinic({});
+    const patients = [buildPatient({ clinicId: recordClinicId })];
+    await fixture.createClient(key).post('/intake', { clinicId, patients });
+    expect(await selectRows('patients')).toEqual([buildPatient({ clinicId })]);
+  });
+
+  test('are stored without their blank vital signs and symptoms', async () => {
+    const { sendIntake, selectRows } = await fixture.createClinic({});
+    const vitals = { tempC: '', bpSys: ' ', bpDia: null, pulse: '72' };
+    await sendIntake(
+      buildIntake({ referrals: [buildReferral({ vitals, symptoms: ['কাশি', ''] })] }),
+    );
+    const [referral] = await selectRows('referrals');
+    expect([referral.vitals, referral.symptoms]).toEqual([{ pulse: 72 }, ['কাশি']]);
+  });
+
   test('fit in one request up to the limit, with the longest notes', async () => {
     const { sendIntake, selectRows } = await fixture.createClinic({});
     const ids = Array.from({ length: MAX_INTAKE_RECORDS }, (_, index) => `${index}`);
@@ -98,7 +122,7 @@ describe('a resend', () => {
     const { seen } = await phone.push([buildApproveChange()]);
     fixture.advanceClock(60_000);
 
-    expect((await sendIntake(buildRecords())).body).toEqual({ ignored: [] });
+    expect((await sendIntake(buildIntake())).body).toEqual({ ignored: [] });
 
     expect((await phone.pull()).seen).toBe(seen);
   });
@@ -168,6 +192,19 @@ describe.each([
   });
 });
 
+describe('a referral inserted by SQL', () => {
+  test.each([
+    ['is sent through intake', ({ sendIntake }) => sendIntake({ referrals: [buildReferral()] })],
+    ['is decided', ({ phone }) => phone.push([buildApproveChange()])],
+  ])('gets its income entry when it %s', async (_name, writeReferral) => {
+    const clinic = await fixture.createClinic();
+    await writeReferral(clinic);
+    expect(await clinic.selectRows('incomeEntries')).toMatchObject([
+      { sourceId: 'referral-1', amountBdt: 50 },
+    ]);
+  });
+});
+
 describe('a bad request', () => {
   test.each([
     [{ referrals: [buildReferral({ patientId: 'other' })] }, 'referrals.0.patientId: other'],
@@ -176,7 +213,7 @@ describe('a bad request', () => {
   ])('with an unknown reference stores nothing (%#)', async (overrides, message) => {
     const { sendIntake, selectRows } = await fixture.createClinic({});
 
-    const reply = await sendIntake(buildRecords(overrides));
+    const reply = await sendIntake(buildIntake(overrides));
 
     expect(reply).toMatchObject(buildErrorReply(422, 'unknown_reference', message));
     expect(await selectRows('patients')).toEqual([]);
@@ -196,6 +233,8 @@ describe('a bad request', () => {
       { referrals: [buildReferral({ createdAt: '2027-01-10T09:00:00' })] },
     ],
     ['meetings.0.date: must be a date', { meetings: [buildMeeting({ date: '2027-02-30' })] }],
+    ['meetings.0.attendees: Invalid input', { meetings: [buildMeeting({ attendees: '' })] }],
+    ['Unrecognized key: "referral"', { patients: [buildPatient()], referral: [buildReferral()] }],
     ['meetings: Too big', { meetings: Array(MAX_INTAKE_RECORDS + 1).fill(buildMeeting()) }],
   ])('is answered with "%s"', async (message, body) => {
     const { sendIntake } = await fixture.createClinic({});

@@ -1,5 +1,4 @@
 import {
-  idSchema,
   incomeEntrySchema,
   meetingSchema,
   pullQuerySchema,
@@ -7,9 +6,10 @@ import {
   serviceSchema,
 } from '@shanko/domain';
 import { z } from 'zod';
+import { importedIdSchema } from './input-schemas';
 
 export const outcomesQuerySchema = z.object({
-  clinicId: idSchema,
+  clinicId: importedIdSchema,
   since: pullQuerySchema.shape.since,
 });
 

@@ -5,10 +5,11 @@ import { describe, expect, test } from 'vitest';
 
 import {
   buildApproveChange,
-  buildRecords,
+  buildIntake,
   buildReferral,
 } from '../../test/support/record-factories';
-import { connectSocket, POLL_OPTIONS, setUpServerFixture } from '../../test/support/server-fixture';
+import { POLL_OPTIONS, setUpServerFixture } from '../../test/support/server-fixture';
+import { connectSocket } from '../../test/support/test-socket';
 import { createToken, revokeProviderTokens } from '../auth/tokens';
 
 const fixture = setUpServerFixture();
@@ -24,7 +25,7 @@ describe('events', () => {
     const { token, sendIntake } = await fixture.createClinic({});
     const { events } = await connectToNewServer(token);
 
-    await sendIntake(buildRecords());
+    await sendIntake(buildIntake());
 
     await expect.poll(() => events, POLL_OPTIONS).toEqual(['referral:new']);
   });
@@ -41,11 +42,19 @@ describe('events', () => {
     await expect.poll(() => events, POLL_OPTIONS).toEqual(['referral:new']);
   });
 
-  test("a push emits changed, and another clinic's referral emits nothing", async () => {
+  test('a push emits changed', async () => {
+    const { token, phone } = await fixture.createClinic();
+    const { events } = await connectToNewServer(token);
+    await phone.push([buildApproveChange()]);
+    await expect.poll(() => events, POLL_OPTIONS).toEqual(['changed']);
+  });
+
+  test("another clinic's referral emits nothing", async () => {
     const { token, phone } = await fixture.createClinic();
     const { events } = await connectToNewServer(token);
 
     await fixture.createClinic();
+    // Events arrive in order, so this push's event marks the end of the wait.
     await phone.push([buildApproveChange()]);
 
     await expect.poll(() => events, POLL_OPTIONS).toEqual(['changed']);
@@ -59,6 +68,13 @@ describe('access', () => {
       await expect(connectSocket(fixture.testServer.url, token)).rejects.toThrow('unauthorized');
     },
   );
+
+  test('a token in the Authorization header is accepted', async () => {
+    const { token } = await fixture.createClinic();
+    const extraHeaders = { authorization: `Bearer ${token}` };
+    const { socket } = await connectSocket(fixture.testServer.url, undefined, { extraHeaders });
+    expect(socket.connected).toBe(true);
+  });
 
   test('an intake key is denied', async () => {
     const { key } = await fixture.createClinic();
@@ -100,7 +116,7 @@ describe('access', () => {
     const { events } = await connectToNewServer(otherToken);
 
     await phone.post('/auth/sign-out');
-    await sendIntake(buildRecords());
+    await sendIntake(buildIntake());
 
     await expect.poll(() => events, POLL_OPTIONS).toEqual(['referral:new']);
   });

@@ -1,4 +1,5 @@
 import {
+  changeSchema,
   pullQuerySchema,
   pullResponseSchema,
   pushRequestSchema,
@@ -6,6 +7,7 @@ import {
 } from '@shanko/domain';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
+import { z } from 'zod';
 import { getSession, readBearer, requireToken, TOKEN_SECURITY } from '../auth/guards';
 import type { PagingContext } from '../context';
 import { describeResponses } from '../http/openapi';
@@ -15,6 +17,13 @@ import { createSyncTimeRecorder } from './sync-times';
 
 // Fits a full batch of the largest valid changes, so that no outbox is ever too large to send.
 const PUSH_BODY_LIMIT_BYTES = 24 * 1024 * 1024;
+
+// `items` only documents a change. `pushChanges` validates each one on its own.
+const pushBodySchema = pushRequestSchema.extend({
+  changes: pushRequestSchema.shape.changes.meta({
+    items: { oneOf: z.toJSONSchema(changeSchema, { io: 'input' }).oneOf },
+  }),
+});
 
 function serializeWithoutNulls(body: unknown): string {
   return JSON.stringify(body, (_key, value: unknown) => value ?? undefined);
@@ -46,7 +55,7 @@ export const syncRoutes: FastifyPluginAsyncZod<PagingContext> = async (server, c
       schema: {
         summary: 'Apply changes in order',
         security: TOKEN_SECURITY,
-        body: pushRequestSchema,
+        body: pushBodySchema,
         response: describeResponses(pushResponseSchema),
       },
     },

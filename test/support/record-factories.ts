@@ -15,6 +15,7 @@ import {
   type Service,
 } from '@shanko/domain';
 import { randomUUID } from 'node:crypto';
+import type { IntakeRecords } from '../../dev/intake-client';
 
 export const REFERRED_AT = '2027-01-10T03:00:00.000Z';
 export const ACTED_AT = '2027-01-10T05:00:00.000Z';
@@ -169,16 +170,19 @@ export function buildMeeting(overrides: Partial<Meeting> = {}): Meeting {
   };
 }
 
-/** One patient with one pending referral, one pending meeting, and both rates. */
-export function buildRecords(overrides: Partial<CurrentRecords> = {}): CurrentRecords {
+/** One patient with one pending referral, and one pending meeting. */
+export function buildIntake(overrides: IntakeRecords = {}): IntakeRecords {
   return {
-    ...createEmptyRecordSet(),
     patients: [buildPatient()],
     referrals: [buildReferral()],
     meetings: [buildMeeting()],
-    incentiveRates: RATES,
     ...overrides,
   };
+}
+
+/** The records of `buildIntake`, and both rates. */
+export function buildRecords(overrides: Partial<CurrentRecords> = {}): CurrentRecords {
+  return { ...createEmptyRecordSet(), ...buildIntake(), incentiveRates: RATES, ...overrides };
 }
 
 type ChangeOverrides = Partial<Omit<Change, 'payload'>> & { payload?: object };

@@ -1,4 +1,3 @@
-import { io } from 'socket.io-client';
 import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
 
 import type { Database } from '../../server/db/database';
@@ -94,22 +93,4 @@ function addClinicId(lists: object, clinicId: string): object {
     records.map((record: object) => ({ ...record, clinicId })),
   ]);
   return { clinicId, ...Object.fromEntries(entries) };
-}
-
-/** Opens a socket as the phone does, for the current test only. `events` is what it received. */
-export function openSocket(url: string, token: unknown) {
-  const socket = io(url, { auth: { token }, transports: ['websocket'], forceNew: true });
-  onTestFinished(() => void socket.close());
-  const events: unknown[] = [];
-  socket.onAny((...nameAndData) => events.push(...nameAndData));
-  return { socket, events };
-}
-
-/** Like `openSocket`, but waits for the connection and rejects if the server denies it. */
-export async function connectSocket(url: string, token: unknown) {
-  const { socket, events } = openSocket(url, token);
-  await new Promise<void>((resolve, reject) => {
-    socket.once('connect', resolve).once('connect_error', reject);
-  });
-  return { socket, events };
 }

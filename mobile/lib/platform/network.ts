@@ -11,7 +11,12 @@ export function subscribeToNetwork(
   NetInfo.configure({
     reachabilityUrl: `${serverUrl}/health`,
     // Any response proves that there is a signal. The sync cycle reports a server error itself.
-    reachabilityTest: async () => true,
+    async reachabilityTest() {
+      // NetInfo emits only a changed result, and until then repeats Android's own verdict, which is
+      // false on any network that Android has not validated.
+      listener(true);
+      return true;
+    },
     reachabilityLongTimeout: minutesToMilliseconds(5),
     reachabilityRequestTimeout: 30_000,
     useNativeReachability: false,

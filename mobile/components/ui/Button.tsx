@@ -48,7 +48,9 @@ export function Button({
   const { tone, frameClass, sizeClass, textVariant } = VARIANTS[variant];
   const opacityClass = disabled ? 'opacity-50' : 'opacity-100';
   return (
-    <View className={`max-w-full rounded-tile ${frameClass} ${opacityClass} ${className}`}>
+    <View
+      className={`max-w-full justify-center rounded-tile ${frameClass} ${opacityClass} ${className}`}
+    >
       <TouchableRipple
         role="button"
         aria-label={accessibleName}
@@ -71,5 +73,6 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  ripple: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.field },
+  // No flexGrow: on a phone, unlike in CSS, it would stretch the button to the screen's height.
+  ripple: { borderRadius: radii.field },
 });

@@ -56,7 +56,6 @@ export function DoseField({ control, index }: MedicineFieldProps): ReactElement 
           error={error}
           hideError
           autoFocus={isOtherChosen}
-          autoCorrect={false}
           onFocus={() => setIsOtherChosen(true)}
           onChangeText={onChange}
         />

@@ -21,7 +21,6 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       placeholder={label}
       enterKeyHint="search"
       autoCapitalize="none"
-      autoCorrect={false}
       trailing={
         value !== '' && (
           <IconButton

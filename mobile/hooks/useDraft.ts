@@ -15,19 +15,32 @@ export function useDraft<Entity extends DraftEntity>(
   const { database } = useClinicServices().context;
   const [status, setStatus] = useState<DraftStatus>(hasDraft ? 'kept' : 'none');
 
-  useEffect(
-    () =>
-      subscribeToForm({
-        formState: { values: true },
-        callback({ values }) {
-          saveDraft(database, draftKey, values, recordId).then(
-            () => setStatus('kept'),
-            () => setStatus('failed'),
-          );
-        },
-      }),
-    [database, draftKey, recordId, subscribeToForm],
-  );
+  useEffect(() => {
+    let pendingValues: DraftValues[Entity] | null = null;
+    let isSaving = false;
+
+    // Edits made during a write share the next one, so that slow storage builds up no queue.
+    async function savePendingValues(): Promise<void> {
+      isSaving = true;
+      while (pendingValues) {
+        const values = pendingValues;
+        pendingValues = null;
+        await saveDraft(database, draftKey, values, recordId).then(
+          () => setStatus('kept'),
+          () => setStatus('failed'),
+        );
+      }
+      isSaving = false;
+    }
+
+    return subscribeToForm({
+      formState: { values: true },
+      callback({ values }) {
+        pendingValues = values;
+        if (!isSaving) void savePendingValues();
+      },
+    });
+  }, [database, draftKey, recordId, subscribeToForm]);
 
   return status;
 }

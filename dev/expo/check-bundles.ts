@@ -21,8 +21,11 @@ async function readBundleSources(platform: string): Promise<string[]> {
 }
 
 const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+// Compiling to bytecode finds syntax that Hermes rejects. Its compiler has no Linux Arm build.
+const isLinuxArm = process.platform === 'linux' && process.arch === 'arm64';
+const bytecodeArgs = isLinuxArm ? ['--no-bytecode'] : [];
 await runExpo(
-  ['export', ...platformArgs, '--no-bytecode', '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
+  ['export', ...platformArgs, ...bytecodeArgs, '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
   {
     cacheName: 'native-export',
     env: { EXPO_PUBLIC_API_URL: 'https://shanko.example' },

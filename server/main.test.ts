@@ -56,6 +56,14 @@ test('names the setting to check when the database does not exist', async () => 
   );
 });
 
+test('names the settings to check when the port is in use', async () => {
+  const { name, startProcess } = await setUpDeployment();
+  const { port } = new URL((await startProcess()).url);
+  await expect(startServerProcess(getDatabaseUrl(name), { PORT: port })).rejects.toThrow(
+    /EADDRINUSE.*Check HOST and PORT/,
+  );
+});
+
 /** Returns once `signal` has closed the sockets. The push runs until `lock` is released. */
 async function signalDuringPush(signal) {
   const { database, startProcess, insertClinic } = await setUpDeployment();
@@ -71,7 +79,7 @@ async function signalDuringPush(signal) {
   return { server, lock, push, exitCode };
 }
 
-test('on SIGTERM closes its sockets, finishes a running push and exits with code 0', async () => {
+test('on SIGTERM finishes a running push before it exits', async () => {
   const { lock, push, exitCode } = await signalDuringPush('SIGTERM');
 
   await lock.release();

@@ -34,7 +34,9 @@ async function runServer(): Promise<void> {
     logger: { level: settings.LOG_LEVEL },
   });
   const stopSignal = waitForStopSignal();
-  await server.listen({ host: settings.HOST, port: settings.PORT });
+  await server.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
+    throw new Error(`Cannot listen: ${error.message}. Check HOST and PORT.`);
+  });
 
   await stopSignal;
   server.log.info('shutting down');

@@ -15,11 +15,11 @@ import { createLogController, createLoggerOptions, type LoggerOptions } from './
 import { registerOpenApi } from './http/openapi';
 import { registerTransport, type CorsOrigins } from './http/transport';
 import { compileValidator } from './http/validation';
+import { icd11Routes } from './icd11/icd11-routes';
 import { intakeRoutes } from './intake/intake-routes';
+import type { Senders } from './messaging/senders';
 import { registerRealtime, type RealtimeOptions } from './realtime/realtime';
 import { syncRoutes } from './sync/sync-routes';
-import { icd11Routes } from './icd11/icd11-routes';
-import type { Senders } from './messaging/senders';
 
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
 // Loose, because a mobile carrier puts many phones behind one address.
@@ -35,7 +35,7 @@ export interface ServerOptions extends ServerContext, RealtimeOptions, Senders {
   trustProxy?: FastifyServerOptions['trustProxy'];
   /** Nothing is logged by default. */
   logger?: LoggerOptions;
-  /** The limit for one client address on each `/auth` route. */
+  /** The limit for one client address across the `/auth` routes. */
   authRequestsPerMinute?: number;
   /** The number of rows in one page of a pull or of outcomes. */
   pageSize?: number;

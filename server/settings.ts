@@ -51,8 +51,9 @@ export type Settings = z.infer<typeof settingsSchema>;
 export function parseSettings(environment: Record<string, string | undefined>): Settings {
   const setEntries = Object.entries(environment).filter(([, value]) => value?.trim());
   const { data, error } = settingsSchema.safeParse(Object.fromEntries(setEntries));
-  if (error)
+  if (error) {
     throw new Error(['Invalid settings:', ...error.issues.map(describeIssue)].join('\n  '));
+  }
   return data;
 }
 

@@ -6,7 +6,7 @@ import type { Queryable } from '../db/database';
 const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
 
 export async function deleteExpiredRows(database: Queryable, now: Date): Promise<void> {
-  for (const table of ['sessionTokens', 'attemptCounters'] as const) {
+  for (const table of ['sessionTokens', 'attemptCounters', 'passwordCodes'] as const) {
     await database.deleteFrom(table).where('expiresAt', '<=', now.toISOString()).execute();
   }
 }

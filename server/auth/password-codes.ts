@@ -1,5 +1,6 @@
 import type { PasswordRequest } from '@shanko/domain';
 import { addMinutes } from 'date-fns/addMinutes';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { randomInt } from 'node:crypto';
 
 import type { Queryable } from '../db/database';
@@ -18,12 +19,12 @@ const CODE_DIGIT_COUNT = 6;
 const MAX_ATTEMPTS_PER_CODE = 5;
 
 const CODE_THROTTLES: ThrottleRule[] = [
-  { action: 'code', maxAttempts: 3, windowMs: 15 * 60 * 1000 },
+  { action: 'code', maxAttempts: 3, windowMs: 15 * millisecondsInMinute },
   // Bounds an account's guesses and SMS cost over a long attack.
-  { action: 'code-daily', maxAttempts: 10, windowMs: 24 * 60 * 60 * 1000 },
+  { action: 'code-daily', maxAttempts: 10, windowMs: millisecondsInDay },
 ];
 
-/** Changes with the account's contact details and password, which voids an outstanding code. */
+/** Changes with the account's contact details and password, which invalidates an outstanding code. */
 function hashCodeKey(account: Account | undefined, identifier: string): string {
   const accountKey = getAccountKey(account, identifier);
   return hashSecret(
@@ -54,7 +55,6 @@ export async function issueCode(
     attemptCount: 0,
     expiresAt: addMinutes(now, CODE_LIFETIME_MINUTES).toISOString(),
   };
-  await database.deleteFrom('passwordCodes').where('expiresAt', '<=', now.toISOString()).execute();
   await database
     .insertInto('passwordCodes')
     .values(row)
@@ -63,7 +63,7 @@ export async function issueCode(
   return account && !account.disabled ? { account, code } : undefined;
 }
 
-/** Returns the hash of a live code. One statement, so concurrent attempts cannot pass the limit. */
+/** Returns the hash of a valid code. One statement, so concurrent attempts cannot pass the limit. */
 async function consumeCodeAttempt(
   database: Queryable,
   keyHash: string,

@@ -25,30 +25,23 @@ export const SESSION_QUERY = `
   join providers as provider on provider.id = token.provider_id
   where token.token_hash = $1`;
 
-export function assertSessionActive(
-  session: Session | undefined,
+/**
+ * Throws an `ApiError` unless `token` belongs to an active session. Pass a `statement` that wraps
+ * `SESSION_QUERY` to read more columns in the same round trip.
+ */
+export async function authenticateToken<Row extends Session = Session>(
+  database: Database,
+  token: string,
   now: Date,
-): asserts session is Session {
+  statement = { name: 'select-session', text: SESSION_QUERY },
+): Promise<Row> {
+  const { rows } = await database.pool.query<Row>({ ...statement, values: [hashSecret(token)] });
+  const [session] = rows;
   if (!session || session.expiresAt <= now.toISOString()) {
     throw new ApiError('unauthorized', 'The session token is unknown, expired or revoked.');
   }
   if (session.isForbidden) {
     throw new ApiError('forbidden', 'The provider is disabled or has left this clinic.');
   }
-}
-
-/** Throws an `ApiError` unless `token` belongs to an active session. */
-export async function authenticateToken(
-  database: Database,
-  token: string,
-  now: Date,
-): Promise<Session> {
-  const { rows } = await database.pool.query<Session>({
-    name: 'select-session',
-    text: SESSION_QUERY,
-    values: [hashSecret(token)],
-  });
-  const [session] = rows;
-  assertSessionActive(session, now);
   return session;
 }

@@ -4,7 +4,7 @@ import { hashPassword } from './passwords';
 import { resetAttempts, SIGN_IN_THROTTLE } from './throttle';
 import { revokeProviderTokens } from './tokens';
 
-/** Also signs the provider out everywhere and lifts their sign-in throttle. */
+/** Also revokes the provider's tokens and resets their sign-in throttle. */
 export async function setPassword(
   transaction: DatabaseTransaction,
   account: Account,

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { sql } from 'kysely';
 
 import type { Queryable } from '../db/database';
@@ -13,7 +14,7 @@ export interface ThrottleRule {
 export const SIGN_IN_THROTTLE: ThrottleRule = {
   action: 'sign-in',
   maxAttempts: 10,
-  windowMs: 15 * 60 * 1000,
+  windowMs: 15 * millisecondsInMinute,
 };
 
 // Hashed because an unknown identifier can be a password typed into the wrong field.

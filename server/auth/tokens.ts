@@ -1,9 +1,10 @@
 import { SESSION_DURATION_DAYS, type Provider } from '@shanko/domain';
 
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Queryable } from '../db/database';
 import { generateSecret, hashSecret } from './secrets';
 
-const TOKEN_LIFETIME_MS = SESSION_DURATION_DAYS * 24 * 60 * 60 * 1000;
+export const TOKEN_LIFETIME_MS = SESSION_DURATION_DAYS * millisecondsInDay;
 
 /** Returns a new session token. Only its hash is stored. */
 export async function createToken(

@@ -17,10 +17,9 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { z } from 'zod';
 
+import { splitIntoBatches } from './batches';
 import type { Queryable } from './database';
 import { EVERY_ROW, isAnyOf, type Condition } from './expressions';
-
-const UPSERT_BATCH_SIZE = 5000;
 
 const ENTITY_SCHEMAS = {
   colleagues: colleagueSchema,
@@ -115,9 +114,8 @@ export async function upsertRecords(
   recordSet: Partial<RecordSet>,
 ): Promise<void> {
   for (const collection of RECORD_COLLECTIONS) {
-    const records = recordSet[collection] ?? [];
-    for (let offset = 0; offset < records.length; offset += UPSERT_BATCH_SIZE) {
-      await upsertBatch(transaction, collection, records.slice(offset, offset + UPSERT_BATCH_SIZE));
+    for (const batch of splitIntoBatches<object>(recordSet[collection] ?? [])) {
+      await upsertBatch(transaction, collection, batch);
     }
   }
 }

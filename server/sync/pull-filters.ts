@@ -1,13 +1,14 @@
+import { isOpenStatus, REFERRAL_STATUSES } from '@shanko/domain';
 import { sql } from 'kysely';
 
-import { EVERY_ROW, type Condition } from '../db/expressions';
+import { EVERY_ROW, isAnyOf, type Condition } from '../db/expressions';
 import { isAfter, isAtOrBefore, START_POSITION } from '../db/paging';
 import type { ClinicTable } from '../db/records';
 import type { PullCursor } from './cursor';
 
 // The server keeps no state for a phone. These filters derive what it holds from its cursor.
 
-export const IS_OPEN_REFERRAL: Condition = sql`status in ('pending', 'approved')`;
+export const IS_OPEN_REFERRAL = isAnyOf('status', REFERRAL_STATUSES.filter(isOpenStatus));
 export const IS_OPEN_MEETING: Condition = sql`status = 'pending'`;
 
 export const CHANGE_FILTERS: Record<ClinicTable, Condition> = {

@@ -1,10 +1,8 @@
 import type { IncentiveRate, PullQuery, PullResponse } from '@shanko/domain';
 
-import { hashSecret } from '../auth/secrets';
-import { assertSessionActive, SESSION_QUERY, type Session } from '../auth/sessions';
+import { authenticateToken, SESSION_QUERY, type Session } from '../auth/sessions';
 import type { PagingContext } from '../context';
 import { runSnapshotTransaction } from '../db/clinic-transaction';
-import type { Database } from '../db/database';
 import { getEndPosition } from '../db/paging';
 import { formatPullCursor, parsePullCursor } from './cursor';
 import { readFirstPage, readNextPage } from './pull-pages';
@@ -30,21 +28,6 @@ const PULL_SESSION_QUERY = `
   ) as "incentiveRates"
   from (${SESSION_QUERY}) as session
   join clinic_clocks as clock on clock.clinic_id = session."clinicId"`;
-
-async function authenticatePull(
-  database: Database,
-  token: string,
-  now: Date,
-): Promise<PullSession> {
-  const { rows } = await database.pool.query<PullSession>({
-    name: 'select-pull-session',
-    text: PULL_SESSION_QUERY,
-    values: [hashSecret(token)],
-  });
-  const [session] = rows;
-  assertSessionActive(session, now);
-  return session;
-}
 
 function readPage(
   { database, pageSize }: PagingContext,
@@ -80,7 +63,10 @@ export async function pullRecords(
   query: PullQuery,
 ): Promise<PullResponse> {
   const now = context.clock.now();
-  const session = await authenticatePull(context.database, token, now);
+  const session = await authenticateToken<PullSession>(context.database, token, now, {
+    name: 'select-pull-session',
+    text: PULL_SESSION_QUERY,
+  });
   const { clinicId, newestStamp, incentiveRates } = session;
 
   const isUpToDate = query.since === newestStamp && (!query.seen || query.seen === newestStamp);

@@ -1,8 +1,7 @@
 import { foldForSearch, type CalendarMonth } from '@shanko/domain';
-import { sql } from 'kysely';
 
 import type { Queryable } from '../../db/database';
-import { isAnyOf, type Condition } from '../../db/expressions';
+import { EVERY_ROW, isAnyOf, type Condition } from '../../db/expressions';
 import { CommandError } from '../command-error';
 
 export const CURSOR_FETCH_SIZE = 1000;
@@ -17,7 +16,7 @@ export async function buildUpazilaCondition(
   database: Queryable,
   upazila: string | undefined,
 ): Promise<Condition> {
-  if (upazila === undefined) return sql.lit(true);
+  if (upazila === undefined) return EVERY_ROW;
   const rows = await database.selectFrom('clinics').select('upazila').distinct().execute();
   const spellings = rows
     .map((row) => row.upazila)

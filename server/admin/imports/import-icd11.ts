@@ -38,8 +38,9 @@ export function parseTabulation(text: string): Diagnosis[] {
     'Code',
   ]);
   if (problems.length > 0) throw new InvalidFileError(problems);
-  if (rows.length === 0)
+  if (rows.length === 0) {
     throw new CommandError('The file holds no diagnoses. Nothing was imported.');
+  }
   return rows.map(({ record }) => ({
     code: record.Code,
     title: record.Title,

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
 
 import { connectDatabase, type Database } from '../server/db/database';
@@ -6,14 +6,26 @@ import { migrateDatabase } from '../server/db/migrate';
 
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 
-async function createDatabase(databaseUrl: string): Promise<void> {
+/** For CREATE DATABASE. A server's default encoding may be unable to store Bangla. */
+export const UTF8_DATABASE_OPTIONS = sql`template template0 encoding 'UTF8'`;
+
+/** Runs a statement, such as CREATE DATABASE, in the `postgres` database of the same server. */
+export async function executeOnServer(
+  databaseUrl: string,
+  statement: RawBuilder<unknown>,
+): Promise<void> {
   const maintenanceUrl = new URL(databaseUrl);
-  const name = decodeURIComponent(maintenanceUrl.pathname.slice(1));
   maintenanceUrl.pathname = '/postgres';
   const maintenanceDatabase = connectDatabase(maintenanceUrl.href);
-  await sql`create database ${sql.id(name)}`
-    .execute(maintenanceDatabase)
-    .finally(() => maintenanceDatabase.destroy());
+  await statement.execute(maintenanceDatabase).finally(() => maintenanceDatabase.destroy());
+}
+
+function createDatabase(databaseUrl: string): Promise<void> {
+  const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  return executeOnServer(
+    databaseUrl,
+    sql`create database ${sql.id(name)} ${UTF8_DATABASE_OPTIONS}`,
+  );
 }
 
 async function isDatabaseMissing(database: Database): Promise<boolean> {

@@ -4,7 +4,7 @@ import { mkdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 export const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache');
 const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
 const EXPO_CLI_PATH = createRequire(`${MOBILE_DIRECTORY}/`).resolve('expo/bin/cli');

@@ -26,7 +26,7 @@ export interface SampleOptions extends Partial<SampleSize> {
 
 export interface SampleClinic extends ClinicStaff, RecordSet {}
 
-export const THREE_MONTH_SIZE: SampleSize = {
+const THREE_MONTH_SIZE: SampleSize = {
   referralCount: 480,
   patientCount: 400,
   meetingCount: 62,

@@ -8,7 +8,7 @@ export interface ClinicStaff {
   mhvs: Mhv[];
 }
 
-export const SAMPLE_CLINIC_ID = 'baniapara';
+const SAMPLE_CLINIC_ID = 'baniapara';
 
 export const SAMPLE_RATES: IncentiveRate[] = [
   { sourceType: 'referral', amountBdt: 50, effectiveFrom: '2020-01-01' },

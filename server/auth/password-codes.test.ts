@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
-import { insertTestClinic } from '../../test/support/test-clinic';
+import { insertTestClinic, updateTestProvider } from '../../test/support/test-clinic';
 import { createTestDatabase } from '../../test/support/test-database';
 import { issueCode, redeemCode } from './password-codes';
 import { authenticateToken } from './sessions';
@@ -40,7 +40,7 @@ function signInWith(typedPassword) {
 }
 
 function updateProvider(values) {
-  return database.updateTable('providers').set(values).where('id', '=', provider.id).execute();
+  return updateTestProvider(database, provider.id, values);
 }
 
 describe('issueCode', () => {
@@ -93,7 +93,7 @@ describe('redeemCode', () => {
     await expect(authenticateToken(database, token, now)).rejects.toThrow('revoked');
   });
 
-  it('lifts the sign-in throttle', async () => {
+  it('resets the sign-in throttle', async () => {
     const length = SIGN_IN_THROTTLE.maxAttempts + 1;
     await Promise.allSettled(Array.from({ length }, () => signInWith('wrong password')));
 

@@ -1,4 +1,3 @@
-import { SESSION_DURATION_DAYS } from '@shanko/domain';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { SERVER_TIME, setUpServerFixture } from '../../test/support/server-fixture';
@@ -6,8 +5,8 @@ import { findAccount } from './accounts';
 import { deleteExpiredRows } from './expiry-cleanup';
 import { revokeKey } from './keys';
 import { SIGN_IN_THROTTLE } from './throttle';
+import { TOKEN_LIFETIME_MS } from './tokens';
 
-const SESSION_DURATION_MS = SESSION_DURATION_DAYS * 24 * 3_600_000;
 const fixture = setUpServerFixture();
 
 function signIn(identifier, password) {
@@ -52,12 +51,17 @@ describe('sign-in', () => {
     );
   });
 
-  test('returns a working token that is not stored as it is', async () => {
+  test('returns a working token', async () => {
     const { provider, password } = await fixture.createClinic();
 
     const { token } = (await signIn(provider.phone, password)).body;
 
     expect(await getPullStatus(fixture.createClient(token))).toBe(200);
+  });
+
+  test('does not store the token in plain text', async () => {
+    const { provider, password } = await fixture.createClinic();
+    const { token } = (await signIn(provider.phone, password)).body;
     expect(JSON.stringify(await selectTokens())).not.toContain(token);
   });
 
@@ -144,8 +148,8 @@ describe('throttling', () => {
 
 describe('a token', () => {
   test.each([
-    [SESSION_DURATION_MS - 1, 200],
-    [SESSION_DURATION_MS, 401],
+    [TOKEN_LIFETIME_MS - 1, 200],
+    [TOKEN_LIFETIME_MS, 401],
   ])('that is %i ms old gets %i', async (ageMs, expectedStatus) => {
     const { phone } = await fixture.createClinic();
     fixture.advanceClock(ageMs);
@@ -195,7 +199,7 @@ describe('a token', () => {
 
   test('is deleted by the cleanup only once it has expired', async () => {
     await fixture.createClinic();
-    fixture.advanceClock(2 * SESSION_DURATION_MS);
+    fixture.advanceClock(2 * TOKEN_LIFETIME_MS);
     const { provider } = await fixture.createClinic();
 
     await deleteExpiredRows(fixture.database, fixture.clock.now());

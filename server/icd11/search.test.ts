@@ -1,13 +1,7 @@
 import { sql } from 'kysely';
-import { randomBytes } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
-import {
-  createTestDatabase,
-  getDatabaseUrl,
-  runMaintenanceStatement,
-} from '../../test/support/test-database';
-import { connectDatabase } from '../db/database';
+import { createDatabaseWithOptions, createTestDatabase } from '../../test/support/test-database';
 import { migrateDatabase } from '../db/migrate';
 import { readCommonDiagnoses } from './common-diagnoses';
 import { replaceDiagnoses } from './replace-diagnoses';
@@ -83,15 +77,10 @@ describe('searchDiagnoses before any import', () => {
   );
 
   it('corrects Bangla in a database with the C locale', async () => {
-    const name = `shanko_test_${randomBytes(8).toString('hex')}`;
-    await runMaintenanceStatement(
-      sql`create database ${sql.id(name)} template template0 encoding 'UTF8' locale 'C'`,
+    const { database, drop } = await createDatabaseWithOptions(
+      sql`template template0 encoding 'UTF8' locale 'C'`,
     );
-    const database = connectDatabase(getDatabaseUrl(name));
-    onTestFinished(async () => {
-      await database.destroy();
-      await runMaintenanceStatement(sql`drop database ${sql.id(name)} with (force)`);
-    });
+    onTestFinished(drop);
     await migrateDatabase(database);
 
     expect(await searchCodes('কোমর ব্যাথা', database)).toEqual(['ME84.2']);

@@ -1,23 +1,21 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { inspect } from 'node:util';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
+import { startLoopbackServer } from '../../test/support/loopback-server';
 import { createKannelSmsSender } from './kannel-sms-sender';
 
 const message = { to: '+8801300000000', text: '123456\nসাঁকো কোড & code' };
 
 async function startGateway({ status = 202, query = '' } = {}) {
   const requests = [];
-  const server = createServer((request, response) => {
+  const server = await startLoopbackServer((request, response) => {
     const { pathname, searchParams } = new URL(request.url, 'http://127.0.0.1');
     requests.push({ pathname, ...Object.fromEntries(searchParams) });
     response.writeHead(status).end(`Request: ${request.url}`);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void server.close());
+  onTestFinished(server.close);
   const sender = createKannelSmsSender({
-    url: `http://127.0.0.1:${server.address().port}/cgi-bin/sendsms${query}`,
+    url: `${server.url}/cgi-bin/sendsms${query}`,
     username: 'shanko',
     password: 'secret&more+1',
     from: 'Shanko',

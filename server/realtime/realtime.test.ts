@@ -1,5 +1,3 @@
-import { SESSION_DURATION_DAYS } from '@shanko/domain';
-import { millisecondsInDay } from 'date-fns/constants';
 import { once } from 'node:events';
 import { describe, expect, test } from 'vitest';
 
@@ -10,7 +8,7 @@ import {
 } from '../../test/support/record-factories';
 import { POLL_OPTIONS, setUpServerFixture } from '../../test/support/server-fixture';
 import { connectSocket } from '../../test/support/test-socket';
-import { createToken, revokeProviderTokens } from '../auth/tokens';
+import { createToken, revokeProviderTokens, TOKEN_LIFETIME_MS } from '../auth/tokens';
 
 const fixture = setUpServerFixture();
 
@@ -123,8 +121,6 @@ describe('access', () => {
 });
 
 describe('token expiry', () => {
-  const tokenLifetimeMs = SESSION_DURATION_DAYS * millisecondsInDay;
-
   async function waitForHeartbeats(socket) {
     for (let count = 0; count < 5; count += 1) await once(socket.io, 'ping');
   }
@@ -138,7 +134,7 @@ describe('token expiry', () => {
   test('a socket stays connected until its token expires', async () => {
     const { socket } = await connectWithFastHeartbeat();
 
-    fixture.advanceClock(tokenLifetimeMs - 1);
+    fixture.advanceClock(TOKEN_LIFETIME_MS - 1);
     await waitForHeartbeats(socket);
 
     expect(socket.connected).toBe(true);
@@ -147,7 +143,7 @@ describe('token expiry', () => {
   test('a connected socket is dropped when its token expires', async () => {
     const { socket } = await connectWithFastHeartbeat();
 
-    fixture.advanceClock(tokenLifetimeMs);
+    fixture.advanceClock(TOKEN_LIFETIME_MS);
 
     await expect.poll(() => socket.active, POLL_OPTIONS).toBe(false);
   });

@@ -32,17 +32,19 @@ describe('applying changes', () => {
     ]);
   });
 
-  test('takes the amount from the rates and the decider from the token', async () => {
-    const { phone, provider, selectRows } = await fixture.createClinic();
+  test('takes the amount from the rates, not from the payload', async () => {
+    const { phone, selectRows } = await fixture.createClinic();
     const change = buildMeetingChange();
-
-    await phone.push([
-      { ...change, payload: { ...change.payload, amountBdt: 9999, decidedBy: 'other' } },
-    ]);
-
+    await phone.push([{ ...change, payload: { ...change.payload, amountBdt: 9999 } }]);
     expect(await selectRows('incomeEntries')).toMatchObject([
       { status: 'approved', amountBdt: 100 },
     ]);
+  });
+
+  test('takes the decider from the token, not from the payload', async () => {
+    const { phone, provider, selectRows } = await fixture.createClinic();
+    const change = buildMeetingChange();
+    await phone.push([{ ...change, payload: { ...change.payload, decidedBy: 'other' } }]);
     expect(await selectRows('meetings')).toMatchObject([
       { decidedBy: provider.id, decidedAt: ACTED_AT },
     ]);

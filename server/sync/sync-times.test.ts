@@ -37,7 +37,7 @@ test.each([
   await expect.poll(() => selectSyncTime(clinic), POLL_OPTIONS).toBe(expected);
 });
 
-test("a locked provider row holds up neither a pull nor another provider's time", async () => {
+test("a locked provider row blocks neither a pull nor another provider's time", async () => {
   const [lockedClinic, otherClinic] = [await fixture.createClinic(), await fixture.createClinic()];
   const transaction = await fixture.database.startTransaction().execute();
   onTestFinished(() => transaction.rollback().execute());

@@ -5,7 +5,12 @@ import type { Database } from '../../server/db/database';
 import { createBackup, type DatabaseBackup } from '../support/database-backup';
 import { startCaptivePortal } from '../support/loopback-server';
 import { ACTED_AT, RATES } from '../support/record-factories';
-import { insertTestClinic, insertTestProvider, type TestAccount } from '../support/test-clinic';
+import {
+  insertTestClinic,
+  insertTestProvider,
+  updateTestProvider,
+  type TestAccount,
+} from '../support/test-clinic';
 import { createTestDatabase } from '../support/test-database';
 import { startTestServer, type TestServer } from '../support/test-server';
 
@@ -45,11 +50,7 @@ async function insertClinic(database: Database, id: string): Promise<SimulatedCl
   for (const { provider, password } of [testClinic, colleague]) {
     // At the default cost, verifying passwords would take much of each schedule's time.
     const passwordHash = await hash(password, { memoryCost: 8, timeCost: 1 });
-    await database
-      .updateTable('providers')
-      .set({ passwordHash })
-      .where('id', '=', provider.id)
-      .execute();
+    await updateTestProvider(database, provider.id, { passwordHash });
   }
   return { id, intakeKey: testClinic.key, accounts: [testClinic, colleague] };
 }

@@ -1,7 +1,7 @@
 import type { SourceType } from '@shanko/domain';
 
 import type { Api } from '../../mobile/lib/http/api';
-import type { TestAccount } from '../support/test-clinic';
+import { getCredentials, type TestAccount } from '../support/test-clinic';
 import { AppKilledError } from '../support/test-device';
 import { createTestPhone, type TestPhone } from '../support/test-phone';
 import type { Environment } from './environment';
@@ -38,7 +38,7 @@ export class SimulatedPhone {
   async signIn(account: TestAccount = this.account): Promise<void> {
     this.account = account;
     this.accountsByClinicId.set(account.provider.clinicId, account);
-    await this.app.signIn({ identifier: account.provider.phone, password: account.password });
+    await this.app.signIn(getCredentials(account));
   }
 
   /** Kills the app just before its `stepCount`-th next SQL statement, storage write or message. */

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 
 import { revokeProviderTokens } from '../../server/auth/tokens';
 import { createBackup, restoreBackup, type DatabaseBackup } from '../support/database-backup';
+import { updateTestProvider } from '../support/test-clinic';
 import { START_TIME_MS, type Environment } from './environment';
 import type { EventCounter } from './event-counter';
 import { FaultyNetwork } from './faulty-network';
@@ -50,7 +51,9 @@ export class Simulation {
   /** Signs in again on each phone whose session has ended, enabling its provider if necessary. */
   async restoreSessions(): Promise<void> {
     for (const phone of this.phones.filter(({ app }) => !app.isSignedIn)) {
-      await this.setDisabled(phone.account.provider.id, false);
+      await updateTestProvider(this.environment.database, phone.account.provider.id, {
+        disabled: false,
+      });
       await phone.runInApp(() => phone.signIn());
     }
   }
@@ -100,7 +103,7 @@ export class Simulation {
         await revokeProviderTokens(this.environment.database, provider.id);
         return this.counter.add('fault', 'revoked_token');
       case 'disable_provider':
-        await this.setDisabled(provider.id, true);
+        await updateTestProvider(this.environment.database, provider.id, { disabled: true });
         return this.counter.add('fault', 'disabled_provider');
       case 'back_up':
         return this.backUpServer();
@@ -124,15 +127,6 @@ export class Simulation {
       await phone.app.signOut();
       phone.account = selectItem([...firstClinic.accounts, secondClinic.accounts[1]], variantIndex);
     });
-  }
-
-  private async setDisabled(providerId: string, disabled: boolean): Promise<void> {
-    const { database } = this.environment;
-    await database
-      .updateTable('providers')
-      .set({ disabled })
-      .where('id', '=', providerId)
-      .execute();
   }
 
   private async advanceTime(durationMs: number): Promise<void> {

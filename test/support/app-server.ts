@@ -2,11 +2,11 @@ import fastifyStatic from '@fastify/static';
 import { API_PREFIX } from '@shanko/domain';
 import type { FastifyInstance } from 'fastify';
 
-import { buildServer, type ServerOptions } from '../../server/app';
-import { systemClock } from '../../server/context';
+import type { ServerOptions } from '../../server/app';
 import type { Database } from '../../server/db/database';
 import type { MailMessage, SmsMessage } from '../../server/messaging/senders';
 import { createTestDatabase } from './test-database';
+import { buildTestServer } from './test-server';
 import { WEB_EXPORT_DIRECTORY } from './web-export';
 
 export interface AppServer {
@@ -40,12 +40,9 @@ export async function startAppServer(options: Partial<ServerOptions> = {}): Prom
     sentMessages.push(message);
   }
 
-  const server = await buildServer({
-    database,
-    clock: systemClock,
+  const server = await buildTestServer(database, {
     mailer: { sendMail: recordMessage },
     smsSender: { sendSms: recordMessage },
-    authRequestsPerMinute: Number.MAX_SAFE_INTEGER,
     ...options,
   });
   await server.register(serveWebExport);

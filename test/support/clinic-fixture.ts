@@ -19,7 +19,12 @@ import {
 import { SAMPLE_SEED } from '../../dev/sample/seed-database';
 import { storeClinicHistory } from '../../dev/sample/store-clinic';
 import type { Database } from '../../server/db/database';
-import { selectRecords, type ClinicTable, type Entity } from '../../server/db/records';
+import {
+  selectRecords,
+  selectRecordsById,
+  type ClinicTable,
+  type Entity,
+} from '../../server/db/records';
 import type { AppServer } from './app-server';
 import { ColleagueClient } from './colleague-client';
 import { buildMeeting, buildPatient, buildReferral } from './record-factories';
@@ -145,7 +150,7 @@ export class ClinicFixture {
   }
 
   async getRecord<Table extends ClinicTable>(table: Table, id: string): Promise<Entity<Table>> {
-    const [record] = await selectRecords(this.database, table, this.id, sql`id = ${id}`);
+    const [record] = await selectRecordsById(this.database, table, this.id, [id]);
     if (!record) throw new Error(`Table ${table} has no row with id ${id}.`);
     return record;
   }

@@ -1,14 +1,20 @@
+import type { RecordSet } from '@shanko/domain';
 import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
 
+import type { IntakeRecords } from '../../dev/intake-client';
 import type { Database } from '../../server/db/database';
 import { selectRecords, type ClinicTable } from '../../server/db/records';
 import { createApiClient } from './api-client';
 import { buildRecords } from './record-factories';
-import { insertTestClinic, insertTestRecords, type TestClinicOptions } from './test-clinic';
+import {
+  assignToClinic,
+  insertTestClinic,
+  insertTestRecords,
+  updateTestProvider,
+  type TestClinicOptions,
+} from './test-clinic';
 import { createTestDatabase, type TestDatabase } from './test-database';
 import { startTestServer, type TestServer, type TestServerOptions } from './test-server';
-
-type TestRecords = Parameters<typeof insertTestRecords>[2];
 
 /** The server's time at the start of each test: one hour after the factories' `ACTED_AT`. */
 export const SERVER_TIME = '2027-01-10T06:00:00.000Z';
@@ -60,7 +66,10 @@ export function setUpServerFixture(options: TestServerOptions = {}) {
     },
 
     /** By default the clinic has one patient, one pending referral and one pending meeting. */
-    async createClinic(records: TestRecords = buildRecords(), clinicOptions?: TestClinicOptions) {
+    async createClinic(
+      records: Partial<RecordSet> = buildRecords(),
+      clinicOptions?: TestClinicOptions,
+    ) {
       const { database } = testDatabase;
       const testClinic = await insertTestClinic(database, { signedInAt: now, ...clinicOptions });
       const clinicId = testClinic.clinic.id;
@@ -70,27 +79,15 @@ export function setUpServerFixture(options: TestServerOptions = {}) {
         ...testClinic,
         clinicId,
         phone: createApiClient(testServer.apiUrl, testClinic.token),
-        sendIntake: (body: object) => mhvSystem.post('/intake', addClinicId(body, clinicId)),
+        sendIntake: (sent: IntakeRecords) =>
+          mhvSystem.post('/intake', { clinicId, ...assignToClinic(sent, clinicId) }),
         getOutcomes: (since?: string) => mhvSystem.get('/intake/outcomes', { clinicId, since }),
-        insertRecords: (added: TestRecords) => insertTestRecords(database, clinicId, added),
+        insertRecords: (added: Partial<RecordSet>) => insertTestRecords(database, clinicId, added),
         selectRows: <Table extends ClinicTable>(table: Table) =>
           selectRecords(database, table, clinicId),
         updateProvider: (values: object) =>
-          database
-            .updateTable('providers')
-            .set(values)
-            .where('id', '=', testClinic.provider.id)
-            .execute(),
+          updateTestProvider(database, testClinic.provider.id, values),
       };
     },
   };
-}
-
-/** Turns lists of factory records into an intake body for `clinicId`. */
-function addClinicId(lists: object, clinicId: string): object {
-  const entries = Object.entries(lists).map(([collection, records]) => [
-    collection,
-    records.map((record: object) => ({ ...record, clinicId })),
-  ]);
-  return { clinicId, ...Object.fromEntries(entries) };
 }

@@ -1,4 +1,12 @@
-import type { Clinic, IncentiveRate, Mhv, Provider, RecordSet } from '@shanko/domain';
+import type {
+  Clinic,
+  IncentiveRate,
+  Mhv,
+  Provider,
+  RecordSet,
+  SignInRequest,
+} from '@shanko/domain';
+import type { Updateable } from 'kysely';
 import { randomInt, randomUUID } from 'node:crypto';
 
 import { createKey } from '../../server/auth/keys';
@@ -7,6 +15,7 @@ import { createToken } from '../../server/auth/tokens';
 import { runClinicTransaction } from '../../server/db/clinic-transaction';
 import type { Database } from '../../server/db/database';
 import { upsertRecords } from '../../server/db/records';
+import type { Tables } from '../../server/db/tables';
 import { buildClinic, buildMhv, buildProvider, RATES } from './record-factories';
 
 export interface TestAccount {
@@ -57,6 +66,18 @@ export async function insertTestProvider(
   return { provider, password, token: await createToken(database, provider, signedInAt) };
 }
 
+export function getCredentials({ provider, password }: TestAccount): SignInRequest {
+  return { identifier: provider.phone, password };
+}
+
+export async function updateTestProvider(
+  database: Database,
+  providerId: string,
+  values: Updateable<Tables['providers']>,
+): Promise<void> {
+  await database.updateTable('providers').set(values).where('id', '=', providerId).execute();
+}
+
 /** Inserts a clinic with a generated id, so that many tests can share one database. */
 export async function insertTestClinic(
   database: Database,
@@ -85,19 +106,25 @@ export async function insertTestClinic(
   return { ...account, clinic, mhvs, key };
 }
 
+export function assignToClinic(
+  recordSet: Partial<RecordSet>,
+  clinicId: string,
+): Partial<RecordSet> {
+  return Object.fromEntries(
+    Object.entries(recordSet).map(([collection, records]) => [
+      collection,
+      records.map((record) => ({ ...record, clinicId })),
+    ]),
+  );
+}
+
 /** Writes records in any status to clinic `clinicId`, whatever their own `clinicId` says. */
 export async function insertTestRecords(
   database: Database,
   clinicId: string,
   recordSet: Partial<RecordSet>,
 ): Promise<void> {
-  const clinicRecordSet = Object.fromEntries(
-    Object.entries(recordSet).map(([collection, records]) => [
-      collection,
-      records.map((record) => ({ ...record, clinicId })),
-    ]),
-  );
   await runClinicTransaction(database, clinicId, (transaction) =>
-    upsertRecords(transaction, clinicRecordSet),
+    upsertRecords(transaction, assignToClinic(recordSet, clinicId)),
   );
 }

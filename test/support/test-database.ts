@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { randomBytes } from 'node:crypto';
 
+import { executeOnServer, UTF8_DATABASE_OPTIONS } from '../../dev/dev-database';
 import { connectDatabase, type Database } from '../../server/db/database';
 import { migrateDatabase } from '../../server/db/migrate';
 
@@ -19,22 +20,16 @@ export function getDatabaseUrl(name: string): string {
   return url.href;
 }
 
-/** Runs a statement, such as CREATE DATABASE, from the `postgres` maintenance database. */
-export async function runMaintenanceStatement(statement: RawBuilder<unknown>): Promise<void> {
-  const maintenanceDatabase = connectDatabase(getDatabaseUrl('postgres'));
-  try {
-    await statement.execute(maintenanceDatabase);
-  } finally {
-    await maintenanceDatabase.destroy();
-  }
+export function runMaintenanceStatement(statement: RawBuilder<unknown>): Promise<void> {
+  return executeOnServer(getDatabaseUrl('postgres'), statement);
 }
 
-/** Creates a uniquely named copy of a database that has no connections. */
-export async function copyTestDatabase(templateName: string): Promise<TestDatabase> {
+/** Creates a uniquely named database. `options` are those of CREATE DATABASE. */
+export async function createDatabaseWithOptions(
+  options: RawBuilder<unknown>,
+): Promise<TestDatabase> {
   const name = `shanko_test_${randomBytes(8).toString('hex')}`;
-  await runMaintenanceStatement(
-    sql`create database ${sql.id(name)} template ${sql.id(templateName)}`,
-  );
+  await runMaintenanceStatement(sql`create database ${sql.id(name)} ${options}`);
   const url = getDatabaseUrl(name);
   const database = connectDatabase(url);
 
@@ -45,9 +40,14 @@ export async function copyTestDatabase(templateName: string): Promise<TestDataba
   return { name, url, database, drop };
 }
 
+/** Creates a uniquely named copy of a database that has no connections. */
+export function copyTestDatabase(templateName: string): Promise<TestDatabase> {
+  return createDatabaseWithOptions(sql`template ${sql.id(templateName)}`);
+}
+
 /** Creates a uniquely named database with no tables. */
 export function createEmptyDatabase(): Promise<TestDatabase> {
-  return copyTestDatabase('template1');
+  return createDatabaseWithOptions(UTF8_DATABASE_OPTIONS);
 }
 
 /** Creates a uniquely named, migrated database. */

@@ -14,20 +14,27 @@ export interface TestServer {
   close(): Promise<void>;
 }
 
-export type TestServerOptions = Partial<ServerOptions> & { port?: number };
+export type TestServerOptions = Partial<ServerOptions>;
 
-/** Starts the real server in this process, by default on a free loopback port. */
-export async function startTestServer(
+export function buildTestServer(
   database: Database,
-  { port = 0, ...options }: TestServerOptions = {},
-): Promise<TestServer> {
-  const server = await buildServer({
+  options: TestServerOptions,
+): Promise<FastifyInstance> {
+  return buildServer({
     database,
     clock: systemClock,
     // Every test client has the same address.
     authRequestsPerMinute: Number.MAX_SAFE_INTEGER,
     ...options,
   });
-  const url = await server.listen({ host: '127.0.0.1', port });
+}
+
+/** Starts the real server in this process, on a free loopback port. */
+export async function startTestServer(
+  database: Database,
+  options: TestServerOptions = {},
+): Promise<TestServer> {
+  const server = await buildTestServer(database, options);
+  const url = await server.listen({ host: '127.0.0.1', port: 0 });
   return { server, url, apiUrl: `${url}${API_PREFIX}`, close: () => server.close() };
 }

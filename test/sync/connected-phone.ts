@@ -1,15 +1,10 @@
-import type { SignInRequest } from '@shanko/domain';
 import { onTestFinished } from 'vitest';
 
 import { createHttpApi } from '../../mobile/lib/http/http-api';
 import type { setUpServerFixture } from '../support/server-fixture';
-import type { TestAccount } from '../support/test-clinic';
+import { getCredentials, type TestAccount } from '../support/test-clinic';
 import type { TestDeviceOptions } from '../support/test-device';
 import { createTestPhone, type TestPhone } from '../support/test-phone';
-
-export function getCredentials({ provider, password }: TestAccount): SignInRequest {
-  return { identifier: provider.phone, password };
-}
 
 /** A signed-in, synced phone that reaches the fixture's server through the real HTTP client. */
 export async function connectPhone(

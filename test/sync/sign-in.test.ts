@@ -3,8 +3,8 @@ import { expect, it } from 'vitest';
 import { releaseHeldChanges } from '../../mobile/services/sync/outbox-review';
 import { approveReferral } from '../support/phone-actions';
 import { setUpServerFixture } from '../support/server-fixture';
-import { insertTestProvider } from '../support/test-clinic';
-import { connectPhone, getCredentials } from './connected-phone';
+import { getCredentials, insertTestProvider } from '../support/test-clinic';
+import { connectPhone } from './connected-phone';
 
 const fixture = setUpServerFixture();
 

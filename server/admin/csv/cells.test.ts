@@ -23,7 +23,7 @@ describe('phoneCellSchema', () => {
     expect(phoneCellSchema.parse(cell)).toBe('+8801300000000');
   });
 
-  it.each(['8.8E+12', '8,8013E+12', '1.3e+09'])('names the cause and the cure for %s', (cell) => {
+  it.each(['8.8E+12', '8,8013E+12', '1.3e+09'])('says how to correct %s', (cell) => {
     expect(() => phoneCellSchema.parse(cell)).toThrow(/scientific notation.*column as Text/);
   });
 

@@ -78,7 +78,7 @@ describe('import', () => {
     expect(stderr).toContain('line 3, column id: repeats line 2 with different values');
   });
 
-  it.each(['latin1', 'utf16le'])('names the cure for a %s file', async (encoding) => {
+  it.each(['latin1', 'utf16le'])('says how to convert a %s file', async (encoding) => {
     const bytes = Buffer.from(`${HEADER}\nc1,Café,U,Z,H`, encoding);
 
     expect((await importFile('clinics', bytes)).stderr).toMatch(/not UTF-8.*"CSV UTF-8"/);

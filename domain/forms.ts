@@ -47,7 +47,6 @@ export function createServiceFormSchema(today: CalendarDate): typeof serviceForm
   });
 }
 
-export type ReasonForm = z.output<typeof reasonFormSchema>;
 export type EscalationFormInput = z.input<typeof escalationFormSchema>;
 export type EscalationForm = z.output<typeof escalationFormSchema>;
 export type ServiceFormInput = z.input<typeof serviceFormSchema>;

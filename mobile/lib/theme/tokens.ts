@@ -46,6 +46,5 @@ export const shadows = {
   floating: { boxShadow: '0 6px 20px rgba(33, 37, 41, 0.22)' },
 } as const;
 
-export const MIN_TOUCH_TARGET = 48;
 export const FIELD_HEIGHT = 56;
 export const SCREEN_PADDING = 16;

@@ -33,8 +33,11 @@ async function serveWebExport(server: FastifyInstance): Promise<void> {
 }
 
 /** Serves the real API, on a new database, and the last `exportWebApp()` on one free port. */
-export async function startAppServer(options: Partial<ServerOptions> = {}): Promise<AppServer> {
-  const { database, drop } = await createTestDatabase();
+export async function startAppServer(
+  options: Partial<ServerOptions> = {},
+  createDatabase = () => createTestDatabase(),
+): Promise<AppServer> {
+  const { database, drop } = await createDatabase();
   const sentMessages: AppServer['sentMessages'] = [];
   async function recordMessage(message: MailMessage | SmsMessage): Promise<void> {
     sentMessages.push(message);

@@ -1,6 +1,6 @@
 import type { CompiledQuery, DatabaseConnection, Driver, QueryResult } from 'kysely';
 
-type SqliteValue = string | number | null;
+export type SqliteValue = string | number | null;
 
 /** The part of expo-sqlite's async API that the app uses. */
 export interface SqliteConnection {

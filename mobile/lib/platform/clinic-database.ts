@@ -3,6 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import { openDatabase } from '../database/open-database';
 import type { LocalDatabase } from '../database/schema';
+import { cacheStatements } from '../database/statement-cache';
 
 // One connection for each file, so that every statement passes through the same queue.
 const databasesByClinicId = new Map<string, Promise<LocalDatabase>>();
@@ -10,7 +11,8 @@ const databasesByClinicId = new Map<string, Promise<LocalDatabase>>();
 async function openClinicFile(clinicId: string): Promise<LocalDatabase> {
   // A clinic id can hold characters that a file name cannot.
   const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, clinicId);
-  return openDatabase(await openDatabaseAsync(`clinic-${digest.slice(0, 32)}.db`));
+  const file = await openDatabaseAsync(`clinic-${digest.slice(0, 32)}.db`);
+  return openDatabase(cacheStatements(file));
 }
 
 export async function openClinicDatabase(clinicId: string): Promise<LocalDatabase> {

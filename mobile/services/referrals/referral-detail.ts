@@ -1,7 +1,8 @@
 import type { Escalation, Mhv, Patient, Referral, Service } from '@shanko/domain';
+import { sql } from 'kysely';
 
-import { decodeJson, decodeRows } from '../../lib/database/json';
 import type { LocalDatabase } from '../../lib/database/schema';
+import { selectLists } from '../../lib/database/select-lists';
 
 export interface ReferralDetail {
   referral: Referral;
@@ -12,32 +13,29 @@ export interface ReferralDetail {
   escalations: Escalation[];
 }
 
+interface DetailLists extends Pick<ReferralDetail, 'services' | 'escalations'> {
+  referrals: Referral[];
+  patients: Patient[];
+  mhvs: Mhv[];
+}
+
 /** Returns null when this phone does not have the referral. */
 export async function loadReferralDetail(
   database: LocalDatabase,
   referralId: string,
 ): Promise<ReferralDetail | null> {
-  const [row, serviceRows, escalationRows] = await Promise.all([
-    database
-      .selectFrom('referrals')
-      .innerJoin('patients', 'patients.id', 'referrals.patientId')
-      .innerJoin('mhvs', 'mhvs.id', 'referrals.mhvId')
-      .select(['referrals.data as referral', 'patients.data as patient', 'mhvs.data as mhv'])
-      .where('referrals.id', '=', referralId)
-      .executeTakeFirst(),
-    database.selectFrom('services').select('data').where('referralId', '=', referralId).execute(),
-    database
-      .selectFrom('escalations')
-      .select('data')
-      .where('referralId', '=', referralId)
-      .execute(),
-  ]);
-  if (!row) return null;
-  return {
-    referral: decodeJson(row.referral),
-    patient: decodeJson(row.patient),
-    mhv: decodeJson(row.mhv),
-    services: decodeRows(serviceRows),
-    escalations: decodeRows(escalationRows),
-  };
+  const fromReferral = sql`from referrals where id = ${referralId}`;
+  const {
+    referrals: [referral],
+    patients: [patient],
+    mhvs: [mhv],
+    ...care
+  } = await selectLists<DetailLists>(database, {
+    referrals: sql`select data ${fromReferral}`,
+    patients: sql`select data from patients where id = (select patientId ${fromReferral})`,
+    mhvs: sql`select data from mhvs where id = (select mhvId ${fromReferral})`,
+    services: sql`select data from services where referralId = ${referralId}`,
+    escalations: sql`select data from escalations where referralId = ${referralId}`,
+  });
+  return referral && patient && mhv ? { referral, patient, mhv, ...care } : null;
 }

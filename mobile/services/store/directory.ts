@@ -1,7 +1,8 @@
 import type { Clinic, Colleague, Mhv } from '@shanko/domain';
+import { sql } from 'kysely';
 
-import { decodeJson, decodeRows } from '../../lib/database/json';
 import type { LocalDatabase } from '../../lib/database/schema';
+import { selectLists } from '../../lib/database/select-lists';
 
 /** The clinic and its people: a few rows that almost every screen names. */
 export interface Directory {
@@ -12,11 +13,17 @@ export interface Directory {
   providers: Colleague[];
 }
 
+type DirectoryLists = Omit<Directory, 'clinic'> & { clinics: Clinic[] };
+
 export async function loadDirectory(database: LocalDatabase): Promise<Directory> {
-  const clinicRow = await database.selectFrom('clinics').select('data').executeTakeFirstOrThrow();
-  return {
-    clinic: decodeJson(clinicRow.data),
-    mhvs: decodeRows(await database.selectFrom('mhvs').select('data').orderBy('name').execute()),
-    providers: decodeRows(await database.selectFrom('providers').select('data').execute()),
-  };
+  const {
+    clinics: [clinic],
+    ...people
+  } = await selectLists<DirectoryLists>(database, {
+    clinics: sql`select data from clinics`,
+    mhvs: sql`select data from mhvs order by name`,
+    providers: sql`select data from providers`,
+  });
+  if (!clinic) throw new Error('The clinics table is empty.');
+  return { clinic, ...people };
 }

@@ -7,9 +7,9 @@ import {
 } from '@shanko/domain';
 import { sql } from 'kysely';
 
-import { decodeRows, encodeJson, toSqlList } from '../../lib/database/json';
-import type { LocalDatabase, LocalSchema } from '../../lib/database/schema';
-import { listRates } from './rates';
+import { encodeJson, toSqlList } from '../../lib/database/json';
+import type { LocalDatabase } from '../../lib/database/schema';
+import { selectLists } from '../../lib/database/select-lists';
 
 export const SYNCED_TABLES = [...RECORD_COLLECTIONS, 'clinics', 'providers', 'mhvs'] as const;
 
@@ -32,19 +32,6 @@ export async function upsertRecords(
   }
 }
 
-async function selectRows<Table extends SyncedTable>(
-  database: LocalDatabase,
-  table: Table,
-  column: keyof LocalSchema[Table] & string,
-  values: string[],
-): Promise<Pick<LocalSchema[Table], 'data'>[]> {
-  if (values.length === 0) return [];
-  const { rows } = await sql<Pick<LocalSchema[Table], 'data'>>`
-    select data from ${sql.table(table)} where ${sql.ref(column)} in ${toSqlList(values)}
-  `.execute(database);
-  return rows;
-}
-
 function listSourceIds(sources: SourceReference[], sourceType: SourceType): string[] {
   return sources
     .filter((source) => source.sourceType === sourceType)
@@ -52,22 +39,21 @@ function listSourceIds(sources: SourceReference[], sourceType: SourceType): stri
 }
 
 /** Loads each referral or meeting of `sources` together with every record that belongs to it. */
-export async function loadCurrentRecords(
+export function loadCurrentRecords(
   database: LocalDatabase,
   sources: SourceReference[],
 ): Promise<CurrentRecords> {
-  const referralIds = listSourceIds(sources, 'referral');
-  const meetingIds = listSourceIds(sources, 'meeting');
-  const sourceKeys = sources.map(getSourceKey);
-  const referrals = decodeRows(await selectRows(database, 'referrals', 'id', referralIds));
-  const patientIds = referrals.map((referral) => referral.patientId);
-  return {
-    referrals,
-    patients: decodeRows(await selectRows(database, 'patients', 'id', patientIds)),
-    services: decodeRows(await selectRows(database, 'services', 'referralId', referralIds)),
-    escalations: decodeRows(await selectRows(database, 'escalations', 'referralId', referralIds)),
-    meetings: decodeRows(await selectRows(database, 'meetings', 'id', meetingIds)),
-    incomeEntries: decodeRows(await selectRows(database, 'incomeEntries', 'id', sourceKeys)),
-    incentiveRates: await listRates(database),
-  };
+  const referralIds = toSqlList(listSourceIds(sources, 'referral'));
+  const meetingIds = toSqlList(listSourceIds(sources, 'meeting'));
+  const sourceKeys = toSqlList(sources.map(getSourceKey));
+  const patientIds = sql`(select patientId from referrals where id in ${referralIds})`;
+  return selectLists<CurrentRecords>(database, {
+    referrals: sql`select data from referrals where id in ${referralIds}`,
+    patients: sql`select data from patients where id in ${patientIds}`,
+    services: sql`select data from services where referralId in ${referralIds}`,
+    escalations: sql`select data from escalations where referralId in ${referralIds}`,
+    meetings: sql`select data from meetings where id in ${meetingIds}`,
+    incomeEntries: sql`select data from incomeEntries where id in ${sourceKeys}`,
+    incentiveRates: sql`select data from incentiveRates order by position`,
+  });
 }

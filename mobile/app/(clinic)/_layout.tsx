@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ClinicGate } from '../../components/shell/ClinicGate';
+import { StackScreenLayout } from '../../components/shell/StackScreenLayout';
 import { STACK_OPTIONS } from '../../components/shell/stack-options';
 import { useSession } from '../../contexts/SessionContext';
 
@@ -12,7 +13,10 @@ export default function ClinicLayout(): ReactElement | null {
   if (!session) return null;
   return (
     <ClinicGate session={session}>
-      <Stack screenOptions={STACK_OPTIONS} />
+      <Stack
+        screenOptions={STACK_OPTIONS}
+        screenLayout={({ children }) => <StackScreenLayout>{children}</StackScreenLayout>}
+      />
     </ClinicGate>
   );
 }

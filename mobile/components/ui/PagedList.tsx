@@ -10,8 +10,10 @@ interface PagedListProps<Row> extends Omit<ScreenListProps<Row>, 'data' | 'onEnd
 
 /** A ScreenList that loads the next page of `query` near its end. */
 export function PagedList<Row>({ query, ...listProps }: PagedListProps<Row>): ReactElement {
+  const { hasNextPage, fetchNextPage } = query;
+
   function loadNextPage(): void {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
   }
 
   return (

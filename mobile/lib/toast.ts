@@ -18,6 +18,8 @@ const DEFAULT_DURATION_MS = 6000;
 export function showToast({ title, text, tone = 'success', onPress }: ToastOptions): void {
   Toast.show({
     type: tone,
+    // A confirmation leaves the name on the saved record visible; an alert leaves the fields free.
+    position: tone === 'success' ? 'bottom' : 'top',
     text1: title,
     text2: text,
     visibilityTime: tone === 'success' ? SUCCESS_DURATION_MS : DEFAULT_DURATION_MS,

@@ -58,7 +58,7 @@ test("a profile explains the MHV's income", async ({ page, clinic }) => {
   await getButton(page, /^Rank 1: সালমা/).click();
 
   await expect(page.getByRole('group', { name: 'How the income adds up' })).toHaveText(
-    /2 referrals × ৳50৳100.*1 meeting × ৳100৳100.*Total approved৳200.*Disapproved \(1\)৳50/,
+    /2 referrals × ৳50৳100.*1 meeting × ৳100৳100.*Total approved৳200.*৳50.Disapproved \(1\)/,
   );
   await expect(getIncomeRows(page)).toHaveText([/Reason: Referred twice/]);
 });

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useOpenCareForm } from '../../hooks/useOpenCareForm';
 import type { CareFormSetup } from '../../services/care/open-care-form';
 import type { DraftEntity } from '../../services/store/drafts';
-import { EmptyState, navigateBack, QueryBoundary, Screen, ScreenHeader } from '../ui';
+import { RecordNotFound } from '../sync/RecordNotFound';
+import { EmptyState, QueryBoundary, Screen, ScreenHeader } from '../ui';
 import { returnToReferral } from './navigation';
 
 interface CareFormGateProps<Entity extends DraftEntity> {
@@ -27,19 +28,19 @@ export function CareFormGate<Entity extends DraftEntity>({
   return (
     <Screen header={<ScreenHeader title={t(titleKey)} />}>
       <QueryBoundary query={{ data, isError, refetch }}>
-        {({ blockReason }) => (
-          <EmptyState
-            icon="lock"
-            tone="neutral"
-            title={t(`blocked.${blockReason}.title`)}
-            text={t(`blocked.${blockReason}.text`)}
-            action={
-              blockReason === 'missing'
-                ? { label: t('back', { ns: 'common' }), onPress: navigateBack }
-                : { label: t('openReferral'), onPress: () => returnToReferral(id) }
-            }
-          />
-        )}
+        {({ blockReason }) =>
+          blockReason === 'missing' ? (
+            <RecordNotFound recordType="referral" />
+          ) : (
+            <EmptyState
+              icon="lock"
+              tone="neutral"
+              title={t(`blocked.${blockReason}.title`)}
+              text={t(`blocked.${blockReason}.text`)}
+              action={{ label: t('openReferral'), onPress: () => returnToReferral(id) }}
+            />
+          )
+        }
       </QueryBoundary>
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFollowUps } from '../../hooks/useFollowUps';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { NotDownloadedState } from '../sync/NotDownloadedState';
 import { EmptyState, ListCardItem, PagedList } from '../ui';
 import { FollowUpRow } from './FollowUpRow';
 
@@ -27,7 +28,9 @@ export function FollowUpList(): ReactElement {
       empty={
         isHistoryComplete ? (
           <EmptyState icon="check" tone="success" title={t('empty.title')} text={t('empty.text')} />
-        ) : null
+        ) : (
+          <NotDownloadedState />
+        )
       }
     />
   );

@@ -9,16 +9,16 @@ import { FollowUpRow } from '../follow-ups/FollowUpRow';
 import { IconTile, ListCard, ListRow, QueryBoundary, SectionHeader, SkeletonCards } from '../ui';
 
 export function FollowUpSection(): ReactElement {
-  const { t } = useTranslation('followUps');
+  const { t } = useTranslation(['followUps', 'common']);
   const query = useFollowUpPreview();
   const totalCount = query.data?.totalCount ?? 0;
   const seeAll = {
-    label: t('seeAll', { totalCount }),
+    label: t('common:seeAll', { totalCount }),
     onPress: () => router.navigate('/follow-ups'),
   };
 
   return (
-    <View className="gap-3">
+    <View className="-mt-1 gap-2">
       <SectionHeader title={t('title')} action={totalCount > 0 ? seeAll : undefined} />
       <QueryBoundary query={query} skeleton={<SkeletonCards count={1} />}>
         {({ followUps }) => (
@@ -35,7 +35,7 @@ export function FollowUpSection(): ReactElement {
 }
 
 function NoFollowUpsRow(): ReactElement {
-  const { t } = useTranslation('followUps');
+  const { t } = useTranslation(['followUps', 'sync']);
   return useSyncSummary().data?.isHistoryComplete ? (
     <ListRow
       leading={<IconTile icon="check" tone="success" />}
@@ -45,7 +45,7 @@ function NoFollowUpsRow(): ReactElement {
   ) : (
     <ListRow
       leading={<IconTile icon="download-cloud" tone="neutral" />}
-      title={t('notDownloaded')}
+      title={t('sync:notDownloaded.title')}
     />
   );
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { useClinicServices } from '../../contexts/ClinicServicesContext';
 import { useDirectory } from '../../hooks/useDirectory';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useTimeStore } from '../../stores/time-store';
 import { SyncBadge } from '../sync/SyncBadge';
 import { IconButton, Text } from '../ui';
@@ -17,9 +18,10 @@ function getDayPeriod(time: Timestamp): 'morning' | 'afternoon' | 'evening' {
 }
 
 export function HomeHeader(): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'settings']);
   const { session } = useClinicServices();
   const clinic = useDirectory().data?.clinic ?? session.clinic;
+  const isNarrow = useIsNarrowScreen();
   const dayPeriod = useTimeStore((state) => getDayPeriod(state.now));
 
   return (
@@ -28,7 +30,7 @@ export function HomeHeader(): ReactElement {
         <Text variant="caption" tone="neutral" numberOfLines={1} className="max-w-full">
           {t(`greeting.${dayPeriod}`, { name: session.provider.name })}
         </Text>
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text role="heading" variant={isNarrow ? 'heading' : 'title'} numberOfLines={2}>
           {clinic.name}
         </Text>
         <View className="-mb-3 -mt-2 max-w-full">
@@ -37,7 +39,7 @@ export function HomeHeader(): ReactElement {
       </View>
       <IconButton
         icon="settings"
-        label={t('settings')}
+        label={t('settings:title')}
         onPress={() => router.navigate('/settings')}
       />
     </View>

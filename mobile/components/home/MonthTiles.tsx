@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useCurrentMonth } from '../../hooks/useCurrentMonth';
 import { useFormat } from '../../hooks/useFormat';
 import { useIncomeTotals } from '../../hooks/useIncomeTotals';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useScoreboard } from '../../hooks/useScoreboard';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
 import type { Tone } from '../../lib/theme/tokens';
@@ -38,7 +39,7 @@ export function MonthTiles(): ReactElement {
   }
 
   return (
-    <View className="gap-3">
+    <View className="-mt-1 gap-2">
       <SectionHeader title={formatMonth(month)} />
       <View className="flex-row flex-wrap gap-2">
         <MonthTile
@@ -69,8 +70,9 @@ interface MonthTileProps {
 }
 
 function MonthTile({ href, icon, tone, title, summary }: MonthTileProps): ReactElement {
+  const widthClass = useIsNarrowScreen() ? 'w-full' : 'flex-1';
   return (
-    <Card onPress={() => router.navigate(href)} className="grow basis-[156px] gap-2">
+    <Card onPress={() => router.navigate(href)} className={`gap-1 ${widthClass}`}>
       <View className="flex-row flex-wrap items-center gap-2">
         <IconTile icon={icon} tone={tone} size="small" />
         <Text bold>{title}</Text>

@@ -1,23 +1,21 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOpenReferralSummary } from '../../hooks/useInbox';
 import type { OpenReferralSummary } from '../../services/referrals/inbox';
 import { useTimeStore } from '../../stores/time-store';
 import { Card, Icon, IconTile, QueryBoundary, SkeletonCards, Text } from '../ui';
 
-const MIN_WIDTH_FOR_ICON = 360;
-
 export function PendingReferralsCard(): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'sync']);
   const { formatTimeSince } = useFormat();
   const now = useTimeStore((state) => state.now);
   const query = useOpenReferralSummary();
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoomForIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
+  const isNarrow = useIsNarrowScreen();
 
   function describeQueue({ urgentPendingCount, oldestPendingAt }: OpenReferralSummary): string {
     if (!oldestPendingAt) return t('pending.none');
@@ -33,15 +31,15 @@ export function PendingReferralsCard(): ReactElement {
         <Card
           variant="primary"
           onPress={() => router.navigate('/referrals?status=pending')}
-          className="min-h-[84px] flex-row items-center gap-3"
+          className="flex-row items-center gap-3"
         >
-          {hasRoomForIcon && <IconTile icon="inbox" tone="inverse" />}
+          {!isNarrow && <IconTile icon="inbox" tone="inverse" />}
           <View className="-mr-2 flex-1">
             <Text variant="title" tone="inverse">
               {summary ? t('pending.count', { count: summary.pendingCount }) : t('pending.title')}
             </Text>
             <Text variant="caption" tone="inverse">
-              {summary ? describeQueue(summary) : t('pending.notDownloaded')}
+              {summary ? describeQueue(summary) : t('sync:notDownloaded.title')}
             </Text>
           </View>
           <Icon name="chevron-right" tone="inverse" />

@@ -1,37 +1,21 @@
+import { isOpenStatus } from '@shanko/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useClinicServices } from '../../contexts/ClinicServicesContext';
 import { useLastSyncText } from '../../hooks/useLastSyncText';
 import type { InboxResults } from '../../services/referrals/inbox';
-import { useSyncStore } from '../../stores/sync-store';
+import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { NotDownloadedState } from '../sync/NotDownloadedState';
 import { EmptyState, REFERRAL_STATUS_APPEARANCE } from '../ui';
 
 export function InboxEmptyState({ results }: { results: InboxResults }): ReactElement | null {
-  const { t } = useTranslation('inbox');
+  const { t } = useTranslation(['inbox', 'sync']);
   const { requestSync } = useClinicServices();
-  const isSyncing = useSyncStore((state) => state.isSyncing);
+  const isHistoryComplete = useSyncSummary().data?.isHistoryComplete;
   const lastSyncText = useLastSyncText();
   const { status, searchText, counts } = results;
-  const syncNow = { label: t('syncNow'), onPress: () => void requestSync('manual') };
-
-  if (counts === null) {
-    return isSyncing ? (
-      <EmptyState
-        icon="download-cloud"
-        title={t('downloading.title')}
-        text={t('downloading.text')}
-      />
-    ) : (
-      <EmptyState
-        icon="cloud-off"
-        tone="warning"
-        title={t('notDownloaded.title')}
-        text={t('notDownloaded.text')}
-        action={syncNow}
-      />
-    );
-  }
+  if (counts === null) return <NotDownloadedState />;
 
   const hasRowsInOtherTabs = Object.values(counts).some((count) => count > 0);
   if (searchText && hasRowsInOtherTabs) return null;
@@ -43,12 +27,17 @@ export function InboxEmptyState({ results }: { results: InboxResults }): ReactEl
         tone="neutral"
         title={t('noMatch.title')}
         text={text}
-        action={syncNow}
+        action={{ label: t('sync:syncNow'), onPress: () => void requestSync('manual') }}
       />
     );
   }
+  if (!isOpenStatus(status) && !isHistoryComplete) return <NotDownloadedState />;
   return hasRowsInOtherTabs ? (
-    <EmptyState {...REFERRAL_STATUS_APPEARANCE[status]} text={t(`emptyTab.${status}`)} />
+    <EmptyState
+      {...REFERRAL_STATUS_APPEARANCE[status]}
+      title={t(`emptyTab.${status}.title`)}
+      text={t(`emptyTab.${status}.text`)}
+    />
   ) : (
     <EmptyState icon="inbox" text={t('empty')} />
   );

@@ -52,11 +52,7 @@ export function ReferralCard({ row, marker }: ReferralCardProps): ReactElement {
           className="mt-1 self-start"
         />
       )}
-      {marker && (
-        <View className="mt-1">
-          <SyncMarkerPill marker={marker} />
-        </View>
-      )}
+      {marker && <SyncMarkerPill marker={marker} />}
     </Card>
   );
 }

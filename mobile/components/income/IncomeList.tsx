@@ -7,6 +7,7 @@ import { useIncomeEntries } from '../../hooks/useIncomeEntries';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
 import type { IncomeFilter } from '../../services/income/income-queries';
+import { NotDownloadedState } from '../sync/NotDownloadedState';
 import { EmptyState, ListCardItem, PagedList } from '../ui';
 import { IncomeRow } from './IncomeRow';
 
@@ -39,6 +40,8 @@ export function IncomeList({ filter, titleField }: IncomeListProps): ReactElemen
 function EmptyIncomeList({ filter }: { filter: IncomeFilter }): ReactElement {
   const { t } = useTranslation('income');
   const month = useFormat().formatMonth(filter.month);
+  const isHistoryComplete = useSyncSummary().data?.isHistoryComplete;
+  if (!isHistoryComplete) return <NotDownloadedState />;
   if (filter.status) {
     const title = t(`noMatches.${filter.status}`, { month });
     return <EmptyState icon="filter" title={title} text={t('noMatches.text')} />;

@@ -19,7 +19,7 @@ interface IncomeRowProps {
 }
 
 export function IncomeRow({ entry, titleField, marker }: IncomeRowProps): ReactElement {
-  const { t } = useTranslation('income');
+  const { t } = useTranslation(['income', 'decisions']);
   const { formatShortDate } = useFormat();
   const { sourceType, sourceId, disapprovalReason } = entry;
   const sourceLabel = t(`source.${sourceType}`);
@@ -46,7 +46,7 @@ export function IncomeRow({ entry, titleField, marker }: IncomeRowProps): ReactE
           <ApprovalStatusPill status={entry.status} />
         </View>
         {disapprovalReason ? (
-          <Text variant="caption">{t('reason', { reason: disapprovalReason })}</Text>
+          <Text variant="caption">{t('decisions:givenReason', { reason: disapprovalReason })}</Text>
         ) : null}
         {marker && <SyncMarkerPill marker={marker} />}
       </View>

@@ -42,11 +42,7 @@ export function MeetingCard({ meeting, marker }: MeetingCardProps): ReactElement
           className="mt-1 self-start"
         />
       )}
-      {marker && (
-        <View className="mt-1">
-          <SyncMarkerPill marker={marker} />
-        </View>
-      )}
+      {marker && <SyncMarkerPill marker={marker} />}
     </Card>
   );
 }

@@ -1,33 +1,19 @@
 import { getMonthOfDate } from '@shanko/domain';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MeetingDetail } from '../../services/meetings/meeting-queries';
 import { IncomeAmount } from '../income/IncomeAmount';
-import { Avatar, CallButton, IconTile, ListCard, ListRow, APPROVAL_STATUS_APPEARANCE } from '../ui';
+import { MhvRow } from '../mhvs/MhvRow';
+import { APPROVAL_STATUS_APPEARANCE, IconTile, ListCard, ListRow } from '../ui';
 
 /** The MHV who held the meeting, and their income from it. */
 export function MeetingHostCard({ detail }: { detail: MeetingDetail }): ReactElement {
   const { t } = useTranslation('meetings');
   const { meeting, mhv, amountBdt } = detail;
-
-  function openProfile(): void {
-    const params = { id: meeting.mhvId, month: getMonthOfDate(meeting.date) };
-    router.navigate({ pathname: '/mhv/[id]', params });
-  }
-
   return (
     <ListCard>
-      {mhv && (
-        <ListRow
-          leading={<Avatar name={mhv.name} tone="escalated" />}
-          title={mhv.name}
-          subtitle={t('host')}
-          control={<CallButton name={mhv.name} phone={mhv.phone} />}
-          onPress={openProfile}
-        />
-      )}
+      {mhv && <MhvRow mhv={mhv} subtitle={t('host')} month={getMonthOfDate(meeting.date)} />}
       <ListRow
         leading={
           <IconTile icon="credit-card" tone={APPROVAL_STATUS_APPEARANCE[meeting.status].tone} />

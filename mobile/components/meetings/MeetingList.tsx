@@ -5,13 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { useMeetingList } from '../../hooks/useMeetingList';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { NotDownloadedState } from '../sync/NotDownloadedState';
 import { EmptyState, PagedList } from '../ui';
 import { MeetingCard } from './MeetingCard';
 
 export function MeetingList({ status }: { status: ApprovalStatus }): ReactElement {
   const { t } = useTranslation('meetings');
   const query = useMeetingList(status);
-  const markers = useSyncSummary().data?.markersBySourceKey;
+  const { data: syncSummary } = useSyncSummary();
+  // The first pull brings every pending meeting; the decided ones come with the history.
+  const isDownloaded =
+    status === 'pending' ? Boolean(syncSummary?.lastSyncAt) : syncSummary?.isHistoryComplete;
+  const markers = syncSummary?.markersBySourceKey;
   const pullToRefresh = usePullToRefresh();
   return (
     <PagedList
@@ -26,11 +31,15 @@ export function MeetingList({ status }: { status: ApprovalStatus }): ReactElemen
         />
       )}
       empty={
-        <EmptyState
-          icon="users"
-          title={t(`empty.${status}.title`)}
-          text={t(`empty.${status}.text`)}
-        />
+        isDownloaded ? (
+          <EmptyState
+            icon="users"
+            title={t(`empty.${status}.title`)}
+            text={t(`empty.${status}.text`)}
+          />
+        ) : (
+          <NotDownloadedState />
+        )
       }
     />
   );

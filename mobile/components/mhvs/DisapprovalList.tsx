@@ -12,12 +12,12 @@ interface DisapprovalListProps {
 }
 
 export function DisapprovalList({ profile, onSeeAll }: DisapprovalListProps): ReactElement | null {
-  const { t } = useTranslation('mhvs');
+  const { t } = useTranslation(['mhvs', 'common']);
   const { disapprovedEntries, incomeGroups } = profile;
   if (disapprovedEntries.length === 0) return null;
 
   const { entryCount } = sumIncomeByStatus(incomeGroups).disapproved;
-  const seeAllAction = { label: t('seeAllDisapprovals', { entryCount }), onPress: onSeeAll };
+  const seeAllAction = { label: t('common:seeAll', { totalCount: entryCount }), onPress: onSeeAll };
   return (
     <>
       <SectionHeader

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
-import { Avatar, CallButton, Card, StatusPill, Text } from '../ui';
+import { Card, ContactHeader, StatusPill, Text } from '../ui';
 import { InactivePill } from './InactivePill';
 
 export function MhvContactCard({ mhv }: { mhv: Mhv }): ReactElement {
@@ -12,19 +12,12 @@ export function MhvContactCard({ mhv }: { mhv: Mhv }): ReactElement {
   const { formatPhone } = useFormat();
   return (
     <Card className="gap-2.5">
-      <View className="flex-row items-center gap-3">
-        <Avatar name={mhv.name} tone="escalated" />
-        <View className="flex-1">
-          <Text role="heading" aria-level={2} variant="heading">
-            {mhv.name}
-          </Text>
-          <Text variant="caption" tone="neutral">
-            {formatPhone(mhv.phone)}
-          </Text>
-          {!mhv.active && <InactivePill />}
-        </View>
-        <CallButton name={mhv.name} phone={mhv.phone} />
-      </View>
+      <ContactHeader name={mhv.name} phone={mhv.phone} tone="escalated">
+        <Text variant="caption" tone="neutral">
+          {formatPhone(mhv.phone)}
+        </Text>
+        {!mhv.active && <InactivePill />}
+      </ContactHeader>
       <View className="flex-row flex-wrap items-center gap-1.5">
         <Text variant="caption" tone="neutral">
           {t(mhv.villages.length > 0 ? 'villages' : 'noVillages')}

@@ -1,10 +1,4 @@
-import {
-  sumIncome,
-  sumIncomeByStatus,
-  type ApprovalStatus,
-  type IncomeGroup,
-  type IncomeTotal,
-} from '@shanko/domain';
+import { sumIncome, sumIncomeByStatus, type IncomeGroup } from '@shanko/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,13 +7,14 @@ import { useFormat } from '../../hooks/useFormat';
 import { IncomeAmount } from '../income/IncomeAmount';
 import { MissingRateNote } from '../income/MissingRateNote';
 import { SourceIcon } from '../income/SourceIcon';
-import { SectionCard } from '../referral-detail/SectionCard';
-import { APPROVAL_STATUS_APPEARANCE, Divider, Icon, Text, TINT_CLASSES } from '../ui';
+import { APPROVAL_STATUS_APPEARANCE, Divider, FigureTile, SectionCard, Text } from '../ui';
+
+const UNPAID_STATUSES = ['pending', 'disapproved'] as const;
 
 /** Shows how the month's approved total adds up, with one line for each rate. */
 export function MhvIncomeCard({ groups }: { groups: IncomeGroup[] }): ReactElement {
-  const { t } = useTranslation('income');
-  const { formatTaka } = useFormat();
+  const { t } = useTranslation(['income', 'common']);
+  const { formatNumber, formatTaka } = useFormat();
   const totals = sumIncomeByStatus(groups);
   const approvedGroups = groups.filter(({ status }) => status === 'approved');
   return (
@@ -36,9 +31,15 @@ export function MhvIncomeCard({ groups }: { groups: IncomeGroup[] }): ReactEleme
           {formatTaka(totals.approved.amountBdt)}
         </Text>
       </View>
-      <View className="flex-row gap-2">
-        <TotalTile status="pending" total={totals.pending} />
-        <TotalTile status="disapproved" total={totals.disapproved} />
+      <View className="flex-row flex-wrap gap-1.5">
+        {UNPAID_STATUSES.map((status) => (
+          <FigureTile
+            key={status}
+            {...APPROVAL_STATUS_APPEARANCE[status]}
+            value={formatTaka(totals[status].amountBdt)}
+            caption={`${t(`common:status.${status}`)} (${formatNumber(totals[status].entryCount)})`}
+          />
+        ))}
       </View>
       <MissingRateNote count={sumIncome(groups).missingRateCount} />
     </SectionCard>
@@ -57,31 +58,6 @@ function GroupLine({ group }: { group: IncomeGroup }): ReactElement {
         {amountBdt === null ? countText : `${countText} × ${formatTaka(amountBdt)}`}
       </Text>
       <IncomeAmount amountBdt={amountBdt === null ? null : sumIncome([group]).amountBdt} />
-    </View>
-  );
-}
-
-function TotalTile({
-  status,
-  total,
-}: {
-  status: ApprovalStatus;
-  total: IncomeTotal;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { formatNumber, formatTaka } = useFormat();
-  const { tone, icon } = APPROVAL_STATUS_APPEARANCE[status];
-  return (
-    <View className={`shrink grow rounded-field px-2.5 py-2 ${TINT_CLASSES[tone]}`}>
-      <View className="flex-row items-center gap-1">
-        <Icon name={icon} size={13} tone={tone} />
-        <Text variant="caption" tone={tone} className="shrink">
-          {`${t(`status.${status}`)} (${formatNumber(total.entryCount)})`}
-        </Text>
-      </View>
-      <Text variant="heading" tone={tone}>
-        {formatTaka(total.amountBdt)}
-      </Text>
     </View>
   );
 }

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useScoreHistory } from '../../hooks/useMhvProfile';
 import type { MhvProfile } from '../../services/mhvs/mhv-profile';
-import { SectionCard } from '../referral-detail/SectionCard';
 import { ScoreFigures } from '../scoreboard/ScoreFigures';
-import { Divider, QueryBoundary, Skeleton, Text } from '../ui';
+import { Divider, QueryBoundary, SectionCard, Skeleton, Text } from '../ui';
 import { ScoreChart, type MonthSelectionProps } from './ScoreChart';
 
 interface MhvScoreCardProps extends MonthSelectionProps {

@@ -15,7 +15,7 @@ export function MhvTotalTiles({ profile }: { profile: MhvProfile }): ReactElemen
   const { approved } = sumIncomeByStatus(incomeGroups);
   return (
     <>
-      <View className="flex-row gap-2.5">
+      <View className="flex-row gap-2">
         <StatTile
           icon="award"
           tone="escalated"

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDirectory } from '../../hooks/useDirectory';
+import { EscalationFields } from '../referrals/EscalationFields';
 import { openSlip } from '../referrals/open-referral';
 import { UrgencyPill } from '../referrals/UrgencyPill';
-import { Button, DetailField, Notice } from '../ui';
-import { SectionCard } from './SectionCard';
+import { Button, DetailField, Notice, SectionCard } from '../ui';
 
 export function EscalationCard({ escalation }: { escalation: Escalation }): ReactElement {
-  const { t } = useTranslation('referral');
+  const { t } = useTranslation(['referral', 'slip']);
   const uhcName = useDirectory().data?.clinic.uhcName;
 
   return (
@@ -26,17 +26,11 @@ export function EscalationCard({ escalation }: { escalation: Escalation }): Reac
         />
       )}
       <DetailField label={t('escalation.destination')} value={uhcName} />
-      <DetailField label={t('escalation.reason')} value={escalation.reason} />
-      <DetailField label={t('escalation.diagnosis')} value={escalation.provisionalDiagnosis} />
-      <DetailField label={t('escalation.treatment')} value={escalation.pretransferTreatment} />
-      <DetailField
-        label={t('escalation.transport')}
-        value={t(escalation.transportArranged ? 'escalation.arranged' : 'escalation.notArranged')}
-      />
+      <EscalationFields escalation={escalation} />
       <Button
         variant="outline"
         icon="file-text"
-        label={t('escalation.slip')}
+        label={t('slip:title')}
         onPress={() => openSlip(escalation.referralId)}
       />
     </SectionCard>

@@ -26,6 +26,7 @@ export function ReferralActions({ detail, allowedStatuses }: ReferralActionsProp
         <>
           <Button
             variant="dangerOutline"
+            icon="x"
             label={t('actions.reject')}
             onPress={() => setOpenSheet('reject')}
             className="grow"

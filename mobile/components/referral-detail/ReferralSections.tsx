@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { ReferralDetail } from '../../services/referrals/referral-detail';
+import { MhvRow } from '../mhvs/MhvRow';
 import { SourceSyncNotice } from '../sync/SourceSyncNotice';
+import { ListCard } from '../ui';
 import { EarlierReferrals } from './EarlierReferrals';
 import { EscalationCard } from './EscalationCard';
-import { MhvCard } from './MhvCard';
 import { PatientCard } from './PatientCard';
 import { ServiceCard } from './ServiceCard';
 import { StatusNotice } from './StatusNotice';
@@ -12,6 +14,7 @@ import { TimelineCard } from './TimelineCard';
 import { VisitCard } from './VisitCard';
 
 export function ReferralSections({ detail }: { detail: ReferralDetail }): ReactElement {
+  const { t } = useTranslation('referral');
   const { referral, patient, mhv, services, escalations } = detail;
   return (
     <>
@@ -25,8 +28,10 @@ export function ReferralSections({ detail }: { detail: ReferralDetail }): ReactE
         <ServiceCard key={service.id} service={service} />
       ))}
       <VisitCard referral={referral} />
-      <MhvCard mhv={mhv} />
       <TimelineCard detail={detail} />
+      <ListCard>
+        <MhvRow mhv={mhv} subtitle={t('referringMhv')} />
+      </ListCard>
       <EarlierReferrals referral={referral} />
     </>
   );

@@ -12,13 +12,13 @@ export function StatusNotice({
   referral,
   services,
 }: Pick<ReferralDetail, 'referral' | 'services'>): ReactElement | null {
-  const { t } = useTranslation('referral');
+  const { t } = useTranslation(['referral', 'decisions']);
   const { formatDateAndTime } = useFormat();
   const now = useTimeStore((state) => state.now);
 
   if (referral.status === 'rejected') {
     const reason = referral.rejectReason;
-    const title = reason ? t('rejected.reason', { reason }) : undefined;
+    const title = reason ? t('decisions:givenReason', { reason }) : undefined;
     return <Notice tone="neutral" icon="x-circle" title={title} text={t('rejected.text')} />;
   }
   if (referral.status !== 'served') return null;

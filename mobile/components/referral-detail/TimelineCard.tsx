@@ -9,8 +9,7 @@ import { useFormat } from '../../hooks/useFormat';
 import type { ReferralDetail } from '../../services/referrals/referral-detail';
 import { listTimelineEvents, type TimelineEvent } from '../../services/referrals/timeline';
 import { useTimeStore } from '../../stores/time-store';
-import { REFERRAL_STATUS_APPEARANCE } from '../ui';
-import { SectionCard } from './SectionCard';
+import { REFERRAL_STATUS_APPEARANCE, SectionCard } from '../ui';
 import { TimelineStep, type TimelineStepContent } from './TimelineStep';
 
 export function TimelineCard({ detail }: { detail: ReferralDetail }): ReactElement {

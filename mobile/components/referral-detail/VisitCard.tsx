@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { UrgencyPill } from '../referrals/UrgencyPill';
-import { StatusPill, Text } from '../ui';
-import { SectionCard } from './SectionCard';
+import { SectionCard, StatusPill, Text } from '../ui';
 import { VitalsTiles } from './VitalsTiles';
 
 export function VisitCard({ referral }: { referral: Referral }): ReactElement {

@@ -4,16 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
+import { convertToFahrenheit } from '../../lib/format';
 import { FigureTile, Text } from '../ui';
 
 const NOT_MEASURED = '–';
 
 function isMeasured(value: number | null | undefined): value is number {
   return typeof value === 'number';
-}
-
-function convertToFahrenheit(tempC: number): number {
-  return (tempC * 9) / 5 + 32;
 }
 
 export function VitalsTiles({ vitals }: { vitals: Vitals }): ReactElement {

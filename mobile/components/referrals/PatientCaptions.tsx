@@ -3,15 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useFormat } from '../../hooks/useFormat';
 import { Text } from '../ui';
 
 export function PatientDemographics({ patient }: { patient: Patient }): ReactElement {
-  const { t } = useTranslation(['common', 'referral']);
+  const { t } = useTranslation();
   const { ageYears, sex, village } = patient;
-  const age = ageYears === 0 ? t('referral:patient.underOneYear') : t('years', { count: ageYears });
+  const { formatAge } = useFormat();
   return (
     <Text variant="caption" tone="neutral">
-      {[age, t(`sex.${sex}`), village].join(' · ')}
+      {[formatAge(ageYears), t(`sex.${sex}`), village].join(' · ')}
     </Text>
   );
 }

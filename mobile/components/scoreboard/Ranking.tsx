@@ -10,6 +10,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useDirectory } from '../../hooks/useDirectory';
 import { useFormat } from '../../hooks/useFormat';
+import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { NotDownloadedState } from '../sync/NotDownloadedState';
 import { EmptyState, Text } from '../ui';
 import { ScoreboardCard } from './ScoreboardCard';
 
@@ -51,6 +53,8 @@ function EmptyRanking({ month }: { month: CalendarMonth }): ReactElement {
   const { t } = useTranslation('scoreboard');
   const { formatMonth } = useFormat();
   const hasNoMhvs = useDirectory().data?.mhvs.length === 0;
+  const isHistoryComplete = useSyncSummary().data?.isHistoryComplete;
+  if (!isHistoryComplete) return <NotDownloadedState />;
   if (hasNoMhvs) {
     return <EmptyState icon="users" title={t('noMhvs.title')} text={t('noMhvs.text')} />;
   }

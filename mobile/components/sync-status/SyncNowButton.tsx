@@ -7,7 +7,7 @@ import { useSyncStore } from '../../stores/sync-store';
 import { Button, Text } from '../ui';
 
 export function SyncNowButton(): ReactElement {
-  const { t } = useTranslation('syncStatus');
+  const { t } = useTranslation(['syncStatus', 'sync']);
   const { requestSync } = useClinicServices();
   const manualSync = useMutation({ mutationFn: () => requestSync('manual') });
   const hasError = useSyncStore((state) => state.error !== null);
@@ -26,7 +26,7 @@ export function SyncNowButton(): ReactElement {
       )}
       <Button
         icon="refresh-cw"
-        label={t('syncNow')}
+        label={t('sync:syncNow')}
         loading={manualSync.isPending}
         onPress={manualSync.mutate}
       />

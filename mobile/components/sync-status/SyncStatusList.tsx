@@ -26,7 +26,7 @@ export function SyncStatusList({ status, review }: SyncStatusListProps): ReactEl
     switch (item.type) {
       case 'heading':
         return (
-          <View className="pb-2 pt-1">
+          <View className="pb-3">
             <SectionHeader title={t(`section.${item.section}`, { total: item.count })} />
             {item.section === 'held' && (
               <Text variant="caption" tone="neutral">

@@ -1,9 +1,10 @@
-import type { Change, EscalationChange, ServiceChange } from '@shanko/domain';
+import type { Change } from '@shanko/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
+import { EscalationFields } from '../referrals/EscalationFields';
+import { ServiceFields } from '../referrals/ServiceFields';
 import { UrgencyPill } from '../referrals/UrgencyPill';
 import { DetailField, Text } from '../ui';
 
@@ -16,54 +17,25 @@ function FieldBox({ title, children }: { title: string; children: ReactNode }): 
   );
 }
 
-function ServiceFields({ payload }: Pick<ServiceChange, 'payload'>): ReactElement {
-  const { t } = useTranslation(['referral', 'syncStatus', 'common']);
-  const { formatDate, formatDigits } = useFormat();
-  const { followUpDate } = payload;
-  const medicineLines = payload.medicines.map(
-    ({ name, dose, days }) =>
-      `${name} · ${formatDigits(dose)} · ${t('common:days', { count: days })}`,
-  );
-  return (
-    <FieldBox title={t('syncStatus:typed.service')}>
-      <DetailField label={t('service.complaint')} value={payload.complaint} />
-      <DetailField label={t('service.diagnosis')} value={payload.diagnosisText} />
-      <DetailField label={t('service.treatment')} value={payload.treatment} />
-      <DetailField label={t('service.medicines')} value={medicineLines.join('\n')} />
-      <DetailField label={t('service.advice')} value={payload.advice} />
-      <DetailField
-        label={t('service.followUpDate')}
-        value={followUpDate && formatDate(followUpDate)}
-      />
-    </FieldBox>
-  );
-}
-
-function EscalationFields({ payload }: Pick<EscalationChange, 'payload'>): ReactElement {
-  const { t } = useTranslation(['referral', 'syncStatus']);
-  return (
-    <FieldBox title={t('syncStatus:typed.escalation')}>
-      {payload.emergency && (
-        <View className="flex-row">
-          <UrgencyPill urgency="emergency" />
-        </View>
-      )}
-      <DetailField label={t('escalation.reason')} value={payload.reason} />
-      <DetailField label={t('escalation.diagnosis')} value={payload.provisionalDiagnosis} />
-      <DetailField label={t('escalation.treatment')} value={payload.pretransferTreatment} />
-      <DetailField
-        label={t('escalation.transport')}
-        value={t(payload.transportArranged ? 'escalation.arranged' : 'escalation.notArranged')}
-      />
-    </FieldBox>
-  );
-}
-
 /** What the provider typed for a change. An approval has nothing. */
 export function TypedFields({ change }: { change: Change }): ReactElement | null {
   const { t } = useTranslation('syncStatus');
-  if (change.entity === 'service') return <ServiceFields payload={change.payload} />;
-  if (change.entity === 'escalation') return <EscalationFields payload={change.payload} />;
+  if (change.entity === 'service') {
+    return (
+      <FieldBox title={t('typed.service')}>
+        <ServiceFields service={change.payload} />
+      </FieldBox>
+    );
+  }
+  if (change.entity === 'escalation') {
+    return (
+      <FieldBox title={t('typed.escalation')}>
+        {change.payload.emergency && <UrgencyPill urgency="emergency" className="self-start" />}
+        <EscalationFields escalation={change.payload} />
+      </FieldBox>
+    );
+  }
+
   const { payload } = change;
   if (payload.status === 'approved') return null;
   const reason = payload.status === 'rejected' ? payload.rejectReason : payload.decisionReason;

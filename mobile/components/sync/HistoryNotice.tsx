@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { useSyncStore } from '../../stores/sync-store';
-import { Notice, ProgressLine } from '../ui';
+import { IconCaption, ProgressLine } from '../ui';
 
 interface HistoryNoticeProps {
   /** Set it on a screen with month totals, to say that they are incomplete. */
@@ -19,7 +20,11 @@ export function HistoryNotice({ hasMonthTotals = false }: HistoryNoticeProps): R
 
   const subject = hasMonthTotals ? 'totals' : 'records';
   if (isPaused) {
-    return <Notice tone="neutral" icon="download-cloud" text={t(`history.paused.${subject}`)} />;
+    return (
+      <View role="status">
+        <IconCaption icon="download-cloud" text={t(`history.paused.${subject}`)} />
+      </View>
+    );
   }
   return <ProgressLine label={t(`history.downloading.${subject}`)} />;
 }

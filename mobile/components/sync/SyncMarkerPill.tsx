@@ -13,6 +13,10 @@ const MARKER_STYLES = {
 export function SyncMarkerPill({ marker }: { marker: SyncMarker }): ReactElement {
   const { t } = useTranslation('sync');
   return (
-    <StatusPill {...MARKER_STYLES[marker]} label={t(`marker.${marker}`)} className="self-start" />
+    <StatusPill
+      {...MARKER_STYLES[marker]}
+      label={t(`marker.${marker}`)}
+      className="mt-1 self-start"
+    />
   );
 }

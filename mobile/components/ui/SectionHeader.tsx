@@ -11,7 +11,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactElement {
   return (
-    <View className="-my-2 min-h-12 flex-row items-center gap-3">
+    <View className="-mb-3 -mt-2 min-h-12 flex-row items-center gap-3">
       <Text role="heading" aria-level={2} variant="heading" className="flex-1">
         {title}
       </Text>

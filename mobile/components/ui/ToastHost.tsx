@@ -9,8 +9,9 @@ import { Icon } from './Icon';
 import { TONE_ICONS } from './Notice';
 import { Text } from './Text';
 
-// Places a toast under the screen's header, clear of the back button and the action bar.
-const HEADER_HEIGHT = 72;
+// A toast stays clear of the header above it and of the action bar or tab bar below it.
+const TOP_OFFSET = 72;
+const BOTTOM_OFFSET = 92;
 
 function renderToast(
   tone: ToastTone,
@@ -50,5 +51,13 @@ const TOAST_CONFIG: Record<ToastTone, ToastConfig[string]> = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + TOP_OFFSET}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      // AppFrame already lifts the host above the keyboard.
+      avoidKeyboard={false}
+    />
+  );
 }

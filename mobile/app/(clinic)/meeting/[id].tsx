@@ -7,14 +7,9 @@ import { MeetingActions } from '../../../components/meetings/MeetingActions';
 import { MeetingDecisionCard } from '../../../components/meetings/MeetingDecisionCard';
 import { MeetingHostCard } from '../../../components/meetings/MeetingHostCard';
 import { MeetingReportCard } from '../../../components/meetings/MeetingReportCard';
+import { RecordNotFound } from '../../../components/sync/RecordNotFound';
 import { SourceSyncNotice } from '../../../components/sync/SourceSyncNotice';
-import {
-  ApprovalStatusPill,
-  EmptyState,
-  QueryBoundary,
-  Screen,
-  ScreenHeader,
-} from '../../../components/ui';
+import { ApprovalStatusPill, QueryBoundary, Screen, ScreenHeader } from '../../../components/ui';
 import { useMeetingDetail } from '../../../hooks/useMeetingDetail';
 
 export default function MeetingDetailScreen(): ReactElement {
@@ -44,12 +39,7 @@ export default function MeetingDetailScreen(): ReactElement {
               <MeetingHostCard detail={detail} />
             </>
           ) : (
-            <EmptyState
-              icon="search"
-              tone="neutral"
-              title={t('notFound.title')}
-              text={t('notFound.text')}
-            />
+            <RecordNotFound recordType="meeting" />
           )
         }
       </QueryBoundary>

@@ -10,7 +10,8 @@ import { MhvScoreCard } from '../../../../components/mhvs/MhvScoreCard';
 import { MhvTotalTiles } from '../../../../components/mhvs/MhvTotalTiles';
 import { MonthSelect } from '../../../../components/months/MonthSelect';
 import { HistoryNotice } from '../../../../components/sync/HistoryNotice';
-import { Button, EmptyState, QueryBoundary, Screen, ScreenHeader } from '../../../../components/ui';
+import { RecordNotFound } from '../../../../components/sync/RecordNotFound';
+import { Button, QueryBoundary, Screen, ScreenHeader } from '../../../../components/ui';
 import { useMhvProfile } from '../../../../hooks/useMhvProfile';
 import { useMonthSelection } from '../../../../hooks/useMonthSelection';
 
@@ -48,12 +49,7 @@ export default function MhvProfileScreen(): ReactElement {
               <DisapprovalList profile={profile} onSeeAll={() => openIncome('disapproved')} />
             </>
           ) : (
-            <EmptyState
-              icon="search"
-              tone="neutral"
-              title={t('notFound.title')}
-              text={t('notFound.text')}
-            />
+            <RecordNotFound recordType="mhv" />
           )
         }
       </QueryBoundary>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ReferralActions } from '../../../../components/referral-detail/ReferralActions';
 import { ReferralSections } from '../../../../components/referral-detail/ReferralSections';
-import { ReferralNotFound } from '../../../../components/referrals/ReferralNotFound';
+import { RecordNotFound } from '../../../../components/sync/RecordNotFound';
 import { QueryBoundary, ReferralStatusPill, Screen, ScreenHeader } from '../../../../components/ui';
 import { useReferralDetail } from '../../../../hooks/useReferralDetail';
 import { useTimeStore } from '../../../../stores/time-store';
@@ -35,7 +35,9 @@ export default function ReferralDetailScreen(): ReactElement {
       }
     >
       <QueryBoundary query={query}>
-        {(detail) => (detail ? <ReferralSections detail={detail} /> : <ReferralNotFound />)}
+        {(detail) =>
+          detail ? <ReferralSections detail={detail} /> : <RecordNotFound recordType="referral" />
+        }
       </QueryBoundary>
     </Screen>
   );

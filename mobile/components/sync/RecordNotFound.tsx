@@ -1,15 +1,16 @@
+import type { SourceType } from '@shanko/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../ui';
 
-export function ReferralNotFound(): ReactElement {
-  const { t } = useTranslation('referral');
+export function RecordNotFound({ recordType }: { recordType: SourceType | 'mhv' }): ReactElement {
+  const { t } = useTranslation('sync');
   return (
     <EmptyState
       icon="search"
       tone="neutral"
-      title={t('notFound.title')}
+      title={t(`notFound.${recordType}`)}
       text={t('notFound.text')}
     />
   );

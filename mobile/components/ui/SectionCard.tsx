@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, Text } from '../ui';
+import { Card } from './Card';
+import { Text } from './Text';
 
 interface SectionCardProps {
   title: string;

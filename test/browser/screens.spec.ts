@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { defineCatalogueTests } from '../screenshots/catalogue';
 import { resizeViewport } from '../screenshots/viewport';
-import { expect, test } from './support';
+import { expect, signIn, test } from './support';
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 // i18next shows a missing message as its key, and a missing value as its placeholder.
@@ -75,4 +75,12 @@ test('a wide window shows the app in a centred column', async ({ page }) => {
     width: 480,
     height: 800,
   });
+});
+
+test("the clinic's name takes a smaller size when the window narrows", async ({ page, clinic }) => {
+  await signIn(page, clinic);
+
+  await page.setViewportSize(NARROW_VIEWPORT);
+
+  await expect(page.getByRole('heading', { name: clinic.name })).toHaveCSS('font-size', '16px');
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { getContentColor, type ContentTone } from './tones';
 
@@ -33,7 +33,8 @@ export function Text({
     <NativeText
       // The font's deep descent sets text above the middle of its line; top-px centres it.
       className={`top-px ${VARIANTS[variant].sizeClass} ${fontClass} ${className}`}
-      style={[{ color: getContentColor(tone) }, style]}
+      // NativeWind appends to a style array, so a memoized array would keep its old classes.
+      style={StyleSheet.flatten([{ color: getContentColor(tone) }, style])}
       {...textProps}
     />
   );

@@ -24,7 +24,7 @@ function renderToast(
       <Pressable
         onPress={onPress}
         className="flex-row items-center gap-3 rounded-tile p-3.5 active:opacity-80"
-        style={[shadows.floating, { backgroundColor: toneColors[tone].solid }]}
+        style={{ ...shadows.floating, backgroundColor: toneColors[tone].solid }}
       >
         <Icon name={TONE_ICONS[tone]} tone="inverse" />
         <View className="flex-1">

@@ -1,5 +1,6 @@
 import { expect, test } from './support';
 import { expectSynced, getButton, getVisibleText, signInAndSync } from './support/account';
+import { failNextLanguageChange } from './support/render-error';
 
 test('the page title and language follow the chosen language', async ({ page }) => {
   await page.goto('/');
@@ -47,19 +48,9 @@ test('a second tab opens after the first has closed', async ({ page, clinic, con
 });
 
 test('the session survives a recovery from an error', async ({ page, clinic, consoleErrors }) => {
-  consoleErrors.allow(/The title cannot be set/);
   await signInAndSync(page, clinic);
   await getButton(page, 'Settings').click();
-  // The next language change throws once, inside the root layout.
-  await page.evaluate(() => {
-    Object.defineProperty(document, 'title', {
-      configurable: true,
-      set() {
-        Reflect.deleteProperty(document, 'title');
-        throw new Error('The title cannot be set.');
-      },
-    });
-  });
+  await failNextLanguageChange(page, consoleErrors);
   await page.getByRole('radio', { name: 'বাংলা' }).click();
 
   await getButton(page, 'আবার চেষ্টা করুন').click();

@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 
+import { failNextLanguageChange } from '../../browser/support/render-error';
 import { AppDriver } from './app-driver';
 import type { Scenario } from './scenario';
 
@@ -24,7 +25,8 @@ export const visitSignIn: Scenario = async ({ app, clinic, consoleErrors, captur
   await captureScreen('not-found', 'shell:notFound.title');
 };
 
-export const visitSettings: Scenario = async ({ app, clinic, captureScreen }) => {
+export const visitSettings: Scenario = async (context) => {
+  const { page, app, clinic, consoleErrors, captureScreen } = context;
   await app.signInAndSync(clinic);
   await app.pressButton('settings:title');
   await captureScreen('settings', 'settings:version');
@@ -33,6 +35,13 @@ export const visitSettings: Scenario = async ({ app, clinic, captureScreen }) =>
   await app.pressButton('common:close');
   await app.pressButton('settings:signOut.action');
   await captureScreen('settings-sign-out-dialog', 'settings:signOut.text');
+  await app.pressButton('common:cancel');
+
+  const otherLanguage = page.getByRole('radio', { checked: false });
+  await otherLanguage.click();
+  await failNextLanguageChange(page, consoleErrors);
+  await otherLanguage.click();
+  await captureScreen('render-error', 'shell:recovery.title');
 };
 
 export const visitWarnings: Scenario = async (context) => {

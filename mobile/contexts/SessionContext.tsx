@@ -1,4 +1,5 @@
 import type { SignInRequest } from '@shanko/domain';
+import { queryOptions } from '@tanstack/react-query';
 import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { subscribeToForeground } from '../lib/platform/foreground';
@@ -35,11 +36,18 @@ interface SessionContextValue extends AuthState {
 
 const SessionContext = createContext<SessionContextValue | null>(null);
 
-export async function loadStartup(): Promise<Startup> {
+async function loadStartup(): Promise<Startup> {
   const dependencies = await createDeviceDependencies();
   refreshTimeStore(dependencies.clock);
-  return { dependencies, authState: await loadAuthState(dependencies.storage) };
+  const authState = await loadAuthState(dependencies.storage);
+  if (authState.session) {
+    // Opens while the fonts load. ClinicGate asks for the same connection and shows any failure.
+    dependencies.openClinicDatabase(authState.session.clinic.id).catch(() => undefined);
+  }
+  return { dependencies, authState };
 }
+
+export const STARTUP_QUERY = queryOptions({ queryKey: ['startup'], queryFn: loadStartup });
 
 function useDeviceSubscriptions(clock: Clock): void {
   useEffect(() => {

@@ -41,9 +41,8 @@ export function useLocalWrite<Input, Result>(
       void requestSync('automatic');
     } catch (writeError) {
       setError(writeError);
-    } finally {
-      isWritingRef.current = false;
     }
+    isWritingRef.current = false;
   }
 
   return { submit, error };

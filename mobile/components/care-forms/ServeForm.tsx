@@ -10,7 +10,7 @@ import type { CareFormSetup } from '../../services/care/open-care-form';
 import { servePatient } from '../../services/referrals/referral-actions';
 import type { DraftValues } from '../../services/store/drafts';
 import { useTimeStore } from '../../stores/time-store';
-import { FormTextField } from '../ui';
+import { Deferred, FormTextField } from '../ui';
 import { AgeField } from './AgeField';
 import { CareFormScreen } from './CareFormScreen';
 import { DiagnosisField } from './DiagnosisField';
@@ -69,15 +69,17 @@ export function ServeForm({ setup }: { setup: CareFormSetup<'service'> }): React
         historyField="treatment"
         label={t('service.treatment')}
       />
-      <MedicineList control={control} />
-      <SentenceField
-        control={control}
-        name="advice"
-        diagnosisName="diagnosisText"
-        historyField="advice"
-        label={t('common:optionalLabel', { label: t('service.advice') })}
-      />
-      <FollowUpField control={control} />
+      <Deferred>
+        <MedicineList control={control} />
+        <SentenceField
+          control={control}
+          name="advice"
+          diagnosisName="diagnosisText"
+          historyField="advice"
+          label={t('common:optionalLabel', { label: t('service.advice') })}
+        />
+        <FollowUpField control={control} />
+      </Deferred>
     </CareFormScreen>
   );
 }

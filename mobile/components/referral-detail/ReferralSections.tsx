@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ReferralDetail } from '../../services/referrals/referral-detail';
 import { MhvRow } from '../mhvs/MhvRow';
 import { SourceSyncNotice } from '../sync/SourceSyncNotice';
-import { ListCard } from '../ui';
+import { Deferred, ListCard } from '../ui';
 import { EarlierReferrals } from './EarlierReferrals';
 import { EscalationCard } from './EscalationCard';
 import { PatientCard } from './PatientCard';
@@ -29,10 +29,12 @@ export function ReferralSections({ detail }: { detail: ReferralDetail }): ReactE
       ))}
       <VisitCard referral={referral} />
       <TimelineCard detail={detail} />
-      <ListCard>
-        <MhvRow mhv={mhv} subtitle={t('referringMhv')} />
-      </ListCard>
-      <EarlierReferrals referral={referral} />
+      <Deferred>
+        <ListCard>
+          <MhvRow mhv={mhv} subtitle={t('referringMhv')} />
+        </ListCard>
+        <EarlierReferrals referral={referral} />
+      </Deferred>
     </>
   );
 }

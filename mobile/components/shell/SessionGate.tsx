@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { loadStartup, SessionProvider, useSession } from '../../contexts/SessionContext';
+import { SessionProvider, STARTUP_QUERY, useSession } from '../../contexts/SessionContext';
 import { usePdfCleanup } from '../../hooks/usePdfCleanup';
 import { QueryBoundary } from '../ui';
 
@@ -23,7 +23,7 @@ function SessionStack(): ReactElement {
 
 /** Loads the cached session, then shows the clinic's screens or the sign-in screens. */
 export function SessionGate(): ReactElement {
-  const startupQuery = useQuery({ queryKey: ['startup'], queryFn: loadStartup });
+  const startupQuery = useQuery(STARTUP_QUERY);
   return (
     <QueryBoundary query={startupQuery} skeleton={null}>
       {(startup) => (

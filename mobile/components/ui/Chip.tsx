@@ -21,10 +21,11 @@ export function Chip({
   onPress,
   selected,
   icon,
-  role = selected === undefined ? 'button' : 'radio',
+  role: explicitRole,
   onLayout,
   'aria-label': accessibleName,
 }: ChipProps): ReactElement {
+  const role = explicitRole ?? (selected === undefined ? 'button' : 'radio');
   const tone = selected ? 'inverse' : 'default';
   const fillClass = selected ? 'bg-primary' : 'bg-card';
   const borderClass = selected ? 'border-primary' : 'border-border';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { getContentColor, type ContentTone } from './tones';
+import { TEXT_CLASSES, type ContentTone } from './tones';
 
 const VARIANTS = {
   display: { sizeClass: 'text-display', bold: true },
@@ -32,9 +32,9 @@ export function Text({
   return (
     <NativeText
       // The font's deep descent sets text above the middle of its line; top-px centres it.
-      className={`top-px ${VARIANTS[variant].sizeClass} ${fontClass} ${className}`}
+      className={`top-px ${VARIANTS[variant].sizeClass} ${fontClass} ${TEXT_CLASSES[tone]} ${className}`}
       // NativeWind appends to a style array, so a memoized array would keep its old classes.
-      style={StyleSheet.flatten([{ color: getContentColor(tone) }, style])}
+      style={StyleSheet.flatten(style)}
       {...textProps}
     />
   );

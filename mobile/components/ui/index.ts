@@ -7,6 +7,7 @@ export * from './Chip';
 export * from './ConfirmDialog';
 export * from './ContactHeader';
 export * from './DateField';
+export * from './Deferred';
 export * from './DetailField';
 export * from './Divider';
 export * from './EmptyState';

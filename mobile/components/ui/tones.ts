@@ -9,6 +9,17 @@ export function getContentColor(tone: ContentTone): string {
   return toneColors[tone].solid;
 }
 
+export const TEXT_CLASSES: Record<ContentTone, string> = {
+  default: 'text-foreground',
+  inverse: 'text-white',
+  primary: 'text-primary',
+  success: 'text-success',
+  warning: 'text-warning',
+  danger: 'text-danger',
+  escalated: 'text-escalated',
+  neutral: 'text-neutral',
+};
+
 export const TINT_CLASSES: Record<Tone, string> = {
   primary: 'bg-primary-tint',
   success: 'bg-success-tint',

@@ -1,6 +1,7 @@
 import { foldForSearch } from '@shanko/domain';
+import { sql } from 'kysely';
 
-import { decodeJson } from '../../lib/database/json';
+import { decodeJson, type JsonText } from '../../lib/database/json';
 import type { LocalDatabase } from '../../lib/database/schema';
 
 /** Bounds the read, so that a form opens equally fast in a clinic of any size. */
@@ -41,14 +42,17 @@ export async function loadServiceHistory(database: LocalDatabase): Promise<CareH
   const rows = await database
     .selectFrom('services')
     .leftJoin('referrals', 'referrals.id', 'services.referralId')
-    .select(['services.data as service', 'referrals.data as referral'])
+    .select([
+      'services.data as service',
+      sql<JsonText<string[]> | null>`referrals.data -> 'symptoms'`.as('symptoms'),
+    ])
     .orderBy('servedAt', 'desc')
     .limit(MAX_HISTORY_LENGTH)
     .execute();
   const toTerm = createTermFactory();
   return rows.map((row) => {
     const service = decodeJson(row.service);
-    const symptoms = row.referral ? decodeJson(row.referral).symptoms : [];
+    const symptoms = row.symptoms ? decodeJson(row.symptoms) : [];
     return {
       presentation: toTerm(describePresentation(service.complaint, symptoms)),
       diagnosis: toTerm(service.diagnosisText),

@@ -13,7 +13,6 @@ import {
 } from './answered-changes';
 import { deleteStaleRecords, hasStaleRecords, unmarkStaleRecords } from './backup-recovery';
 import { rebaseLocalChanges } from './replay';
-import { splitPage } from './split-page';
 import { loadSyncState, updateSyncState } from './sync-state';
 
 export interface PulledPage {
@@ -21,30 +20,24 @@ export interface PulledPage {
   hasChangedRecords: boolean;
 }
 
-/** Downloads and stores one page. `since` commits last, so an interrupted page is pulled again. */
+/** Downloads one page and commits it together with its cursor. */
 export async function pullPage(context: ClinicContext): Promise<PulledPage> {
   const { api, clinicId, clock, database, token } = context;
   const { since, seen, isHistoryComplete } = await loadSyncState(database);
   const page = await api.pull(token, { since: since ?? undefined, seen: seen ?? undefined });
   await clock.recordServerTime(page.serverTime);
 
-  const parts = splitPage(page);
-  let hasChangedRecords = false;
-  for (const [index, part] of parts.entries()) {
-    await database.transaction().execute(async (transaction) => {
-      if (await storePage(transaction, part, clinicId)) hasChangedRecords = true;
-      // `seen` must cover every stored record, or a restored backup could go unnoticed.
-      if (index < parts.length - 1) return updateSyncState(transaction, { seen: page.seen });
-      await expireAnsweredChanges(transaction, page.serverTime);
-      await updateSyncState(transaction, {
-        since: page.since,
-        seen: page.seen,
-        lastSyncAt: page.serverTime,
-        isHistoryComplete: page.more ? isHistoryComplete : 1,
-      });
+  return database.transaction().execute(async (transaction) => {
+    const hasChangedRecords = await storePage(transaction, page, clinicId);
+    await expireAnsweredChanges(transaction, page.serverTime);
+    await updateSyncState(transaction, {
+      since: page.since,
+      seen: page.seen,
+      lastSyncAt: page.serverTime,
+      isHistoryComplete: page.more ? isHistoryComplete : 1,
     });
-  }
-  return { hasMore: page.more, hasChangedRecords };
+    return { hasMore: page.more, hasChangedRecords };
+  });
 }
 
 /** Returns whether it wrote anything. */

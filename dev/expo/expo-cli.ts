@@ -1,6 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
+import { hash } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
@@ -19,8 +20,9 @@ export interface ExpoOptions {
 }
 
 export function spawnExpo(args: string[], { cacheName, env }: ExpoOptions): ChildProcess {
-  // Metro keeps its cache in the temporary directory.
-  const tempDirectory = path.join(CACHE_DIRECTORY, 'metro', cacheName);
+  // Metro keeps its cache in the temporary directory, and does not notice a changed app.json.
+  const configHash = hash('sha1', readFileSync(path.join(MOBILE_DIRECTORY, 'app.json')));
+  const tempDirectory = path.join(CACHE_DIRECTORY, 'metro', cacheName, configHash.slice(0, 8));
   mkdirSync(tempDirectory, { recursive: true });
   return spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
     cwd: MOBILE_DIRECTORY,

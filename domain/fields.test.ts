@@ -49,6 +49,13 @@ test.each([
   expect(idSchema.safeParse('x'.repeat(length)).success).toBe(expected);
 });
 
+test.each([
+  ['R%201', false],
+  ['50%', true],
+])('the id %s is valid: %s', (id, expected) => {
+  expect(idSchema.safeParse(id).success).toBe(expected);
+});
+
 describe('passwords', () => {
   test('spaces are kept', () => {
     expect(passwordSchema.parse(' two words ')).toBe(' two words ');

@@ -63,7 +63,11 @@ function convertBlankToNull(text: string | null | undefined): string | null {
   return text || null;
 }
 
-export const idSchema = storableStringSchema.min(1).max(MAX_ID_LENGTH);
+export const idSchema = storableStringSchema
+  .min(1)
+  .max(MAX_ID_LENGTH)
+  // The app's router decodes such a sequence, so the record could be listed but never opened.
+  .refine((id) => !/%[\da-f]{2}/i.test(id), 'must not contain a percent escape such as %20');
 export const requiredShortTextSchema = shortTextSchema.min(1, failWith('required'));
 export const requiredLongTextSchema = longTextSchema.min(1, failWith('required'));
 export const optionalShortTextSchema = shortTextSchema.nullish().transform(convertBlankToNull);

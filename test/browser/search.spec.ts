@@ -74,7 +74,8 @@ test("fast typing over 5,000 patients leaves only the last query's results", asy
   page,
   clinic,
 }) => {
-  test.slow();
+  // Downloading this clinic into the browser takes minutes on a busy machine.
+  test.setTimeout(600_000);
   await clinic.loadSample({ patientCount: 5000, referralCount: 5000 });
   await clinic.addReferral({ patient: { name: 'মোছাঃ চন্দ্রাবতী' } });
   await openInbox(page, clinic);

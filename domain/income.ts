@@ -36,6 +36,12 @@ export function getSourceKey({ sourceType, sourceId }: SourceReference): string 
   return `${sourceType}:${sourceId}`;
 }
 
+export function listSourceIds(sources: SourceReference[], sourceType: SourceType): string[] {
+  return sources
+    .filter((source) => source.sourceType === sourceType)
+    .map(({ sourceId }) => sourceId);
+}
+
 /** The amount of the rate in force on `date`, or null when there is none. */
 export function findRateAmount(
   rates: IncentiveRate[],

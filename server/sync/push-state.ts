@@ -1,10 +1,10 @@
 import {
   getChangeSource,
+  listSourceIds,
   type Change,
   type ChangeResult,
   type Colleague,
   type CurrentRecords,
-  type SourceType,
 } from '@shanko/domain';
 import { sql } from 'kysely';
 
@@ -22,13 +22,6 @@ export interface PushState {
   storedResults: Map<string, ChangeResult>;
 }
 
-function listSourceIds(changes: Change[], sourceType: SourceType): string[] {
-  return changes
-    .map(getChangeSource)
-    .filter((source) => source.sourceType === sourceType)
-    .map((source) => source.sourceId);
-}
-
 function listRecordIds(changes: Change[], entity: Change['entity']): string[] {
   return changes.filter((change) => change.entity === entity).map((change) => change.recordId);
 }
@@ -38,8 +31,9 @@ async function selectCurrentRecords(
   clinicId: string,
   changes: Change[],
 ): Promise<CurrentRecords> {
-  const referralIds = listSourceIds(changes, 'referral');
-  const meetingIds = listSourceIds(changes, 'meeting');
+  const sourceReferences = changes.map(getChangeSource);
+  const referralIds = listSourceIds(sourceReferences, 'referral');
+  const meetingIds = listSourceIds(sourceReferences, 'meeting');
   const escalationIds = listRecordIds(changes, 'escalation');
   const isServiceNeeded = sql<boolean>`
     ${isAnyOf('referralId', referralIds)} or ${isAnyOf('id', listRecordIds(changes, 'service'))}`;

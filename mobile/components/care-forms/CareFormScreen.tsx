@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type Path, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { showToast } from '../../lib/toast';
 import type { CareFormSetup } from '../../services/care/open-care-form';
 import type { DraftEntity, DraftValues } from '../../services/store/drafts';
 import type { SubmitOutcome } from '../../services/sync/submit-change';
+import { openSyncStatus } from '../sync/navigation';
 import { WriteErrorNotice } from '../sync/WriteErrorNotice';
 import { Button, Screen } from '../ui';
 import { CareFormContext } from './CareFormContext';
@@ -63,7 +63,7 @@ export function CareFormScreen<Entity extends DraftEntity, Output>({
             tone: 'warning',
             title: t('conflict.title'),
             text: t('conflict.text'),
-            onPress: () => router.navigate('/sync-status'),
+            onPress: openSyncStatus,
           },
     );
   }

@@ -1,9 +1,9 @@
 import {
   getSourceKey,
+  listSourceIds,
   RECORD_COLLECTIONS,
   type CurrentRecords,
   type SourceReference,
-  type SourceType,
 } from '@shanko/domain';
 import { sql } from 'kysely';
 
@@ -30,12 +30,6 @@ export async function upsertRecords(
       on conflict (id) do update set data = excluded.data
     `.execute(database);
   }
-}
-
-function listSourceIds(sources: SourceReference[], sourceType: SourceType): string[] {
-  return sources
-    .filter((source) => source.sourceType === sourceType)
-    .map(({ sourceId }) => sourceId);
 }
 
 /** Loads each referral or meeting of `sources` together with every record that belongs to it. */
